@@ -1,0 +1,75 @@
+import { createNotFoundError, HttpError } from "@crewpost/core/api/errors";
+import { applyPunch, getPunchErrorCode } from "@crewpost/core/clock/applyPunch";
+import { type clockRoutes, ownPunchTopic, punchTopic } from "@crewpost/core/clock/routes";
+import type { Punch } from "@crewpost/core/clock/schemas";
+import { includeShiftJobs, isJobInScope } from "../../shared/authorization/scope";
+import type { HandlerContext } from "../../shared/http/bindRoute";
+import { createIdConflictError, hashRequest } from "../../shared/http/idempotency";
+import { readPunchSnapshot, writePunchResult } from "./punchStatements";
+
+type PunchRequest = HandlerContext<typeof clockRoutes.createPunch>;
+
+const maxAttemptCount = 50;
+
+/** Optimistic concurrency: if another write changes the employee's punches first, the punch is decided again. */
+async function storePunch(context: PunchRequest): Promise<Punch> {
+  const { db, member, body, now } = context;
+  const { pool } = context.dependencies.database;
+  const requestHash = hashRequest(context);
+
+  for (let attemptCount = 0; attemptCount < maxAttemptCount; attemptCount++) {
+    const snapshot = await readPunchSnapshot(pool, member, body, now);
+    if (snapshot.isReplay) {
+      const storedPunch = await db
+        .selectFrom("punches")
+        .selectAll()
+        .where("id", "=", body.id)
+        .executeTakeFirstOrThrow();
+      if (!storedPunch.requestHash?.equals(requestHash)) throw createIdConflictError(body.id);
+      context.setStatus(200);
+      return storedPunch;
+    }
+
+    const result = applyPunch(body, {
+      ...snapshot,
+      employeeId: member.id,
+      receivedAt: now,
+      lateThresholdMinutes: member.organisation.lateThresholdMinutes,
+      isJobInScope: isJobInScope(includeShiftJobs(member), body.jobId)
+    });
+    if (!result) throw createNotFoundError("job", body.jobId);
+
+    if (await writePunchResult(pool, member, result, snapshot.version, requestHash)) {
+      context.publishChange(ownPunchTopic, { membershipIds: [member.id] });
+      for (const { jobId } of [result.punch, ...result.changedPunches])
+        context.publishChange(punchTopic, { jobId });
+      return result.punch;
+    }
+  }
+  throw new HttpError(
+    429,
+    "rate_limited",
+    `punch ${body.id} lost to ${maxAttemptCount} concurrent punches of employee ${member.id}`
+  );
+}
+
+/** Every punch is stored. One that does not count is then answered with an error, also when it is replayed. */
+export async function recordPunch(context: PunchRequest): Promise<Punch> {
+  const punch = await storePunch(context);
+  const errorCode = getPunchErrorCode(punch);
+  if (errorCode === "job_out_of_scope") {
+    throw new HttpError(
+      404,
+      errorCode,
+      `job ${punch.jobId} is outside the caller's scope; punch ${punch.id} awaits a supervisor`
+    );
+  }
+  if (errorCode) {
+    throw new HttpError(
+      409,
+      errorCode,
+      `punch.type "${punch.type}" at ${punch.at} breaks the order of the employee's accepted punches`
+    );
+  }
+  return punch;
+}

@@ -1,0 +1,94 @@
+import type { Grant, Role } from "@crewpost/core/api/access";
+import { createNotFoundError, HttpError } from "@crewpost/core/api/errors";
+import type { Organisation } from "@crewpost/core/organisations/schemas";
+import { shiftScopeMarginHours } from "@crewpost/core/schedule/shiftMatching";
+import type { ServerDependencies } from "../dependencies";
+import { hashSha256 } from "./secrets";
+
+export const tokenIdleDays = 30;
+
+export interface AuthenticatedUser {
+  id: string;
+  tokenHash: Buffer;
+}
+
+export interface Member {
+  id: string;
+  orgId: string;
+  name: string;
+  role: Role;
+  grants: Grant[];
+  customerAccountId: string | null;
+  /** Staff: the assigned jobs. Customers: their account's jobs, narrowed by assignment. Admins: null, meaning all. */
+  jobIds: string[] | null;
+  /** Jobs that a nearby shift adds to the scope of `jobs.view` and `clock`. */
+  shiftJobIds: string[];
+  organisation: Organisation;
+}
+
+export interface Caller {
+  user: AuthenticatedUser;
+  member: Member | null;
+}
+
+interface CallerRow {
+  userId: string;
+  member: Member | null;
+  isLicenceActive: boolean | null;
+  isOpened: boolean;
+  isLastUseStale: boolean;
+}
+
+// Runs on every request, so it is one prepared statement.
+const selectCallerSql = `
+  select t.user_id as "userId", o.licence_active as "isLicenceActive", m.opened_at is not null as "isOpened",
+    t.last_used_at < $3::timestamptz - interval '1 hour' as "isLastUseStale",
+    case when m.id is not null then json_build_object(
+      'id', m.id, 'orgId', m.org_id, 'name', m.name, 'role', m.role, 'grants', m.grants,
+      'customerAccountId', m.customer_account_id,
+      'jobIds', case m.role
+        when 'admin' then null
+        when 'customer' then array(
+          select j.id from jobs j
+          where j.customer_account_id = m.customer_account_id
+            and coalesce((select bool_or(a.job_id = j.id) from membership_jobs a where a.membership_id = m.id), true))
+        else array(select a.job_id from membership_jobs a where a.membership_id = m.id) end,
+      'shiftJobIds', array(
+        select s.job_id from shifts s
+        where s.employee_id = m.id and s.status <> 'cancelled' and m.role <> 'customer'
+          and s.start_at between $3::timestamptz - interval '${shiftScopeMarginHours + 25} hours'
+            and $3::timestamptz + interval '${shiftScopeMarginHours} hours'
+          and s.end_at >= $3::timestamptz - interval '${shiftScopeMarginHours} hours'),
+      'organisation', json_build_object(
+        'id', o.id, 'name', o.name, 'timezone', o.timezone, 'workweekStartDay', o.workweek_start_day,
+        'lateThresholdMinutes', o.late_threshold_minutes)) end as member
+  from auth_tokens t
+  left join memberships m on m.user_id = t.user_id and m.org_id = $2 and m.active
+  left join organisations o on o.id = m.org_id
+  where t.token_hash = $1 and t.last_used_at > $3::timestamptz - interval '${tokenIdleDays * 24} hours'`;
+
+/** Resolves a bearer token and, if `orgId` is given, the caller's current membership, grants and licence there. */
+export async function authenticateToken(
+  { database: { pool, db }, clock }: ServerDependencies,
+  token: string,
+  orgId: string | null
+): Promise<Caller> {
+  const now = clock.getInstant();
+  const tokenHash = hashSha256(token);
+  const { rows } = await pool.query<CallerRow>({
+    name: "select-caller",
+    text: selectCallerSql,
+    values: [tokenHash, orgId, now]
+  });
+  const [row] = rows;
+  if (!row) throw new HttpError(401, "unauthenticated", "bearer token is unknown, revoked or expired");
+  if (orgId && !row.member) throw createNotFoundError("organisation", orgId);
+  if (row.isLicenceActive === false)
+    throw new HttpError(401, "licence_inactive", `organisation ${orgId} has licenceActive false`);
+
+  if (row.isLastUseStale)
+    await db.updateTable("authTokens").set({ lastUsedAt: now }).where("tokenHash", "=", tokenHash).execute();
+  if (row.member && !row.isOpened)
+    await db.updateTable("memberships").set({ openedAt: now }).where("id", "=", row.member.id).execute();
+  return { user: { id: row.userId, tokenHash }, member: row.member };
+}

@@ -1,0 +1,44 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import pg from "pg";
+import type { Logger } from "pino";
+import type { DB } from "./schema.generated";
+
+/** The connection pool or a transaction. */
+export type Db = Kysely<DB>;
+
+export interface Database {
+  /** For prepared statements and for libraries that take a pool. */
+  pool: pg.Pool;
+  db: Db;
+}
+
+/** Rows carry the API's representations: ISO strings for instants, `YYYY-MM-DD` for dates, numbers for counts. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { builtins } = pg.types;
+  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
+  parsers.setTypeParser(builtins.DATE, String);
+  parsers.setTypeParser(builtins.INT8, Number);
+  return parsers;
+}
+
+/** Close the result with `pool.end()`. */
+export function createDatabase(connectionString: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString,
+    max: 12,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    types: createTypeParsers()
+  });
+  // An "error" event without a listener ends the process. The query in flight rejects separately.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ err: error }, "database connection failed");
+  pool.on("error", logConnectionError);
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+  return {
+    pool,
+    db: new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] })
+  };
+}

@@ -1,0 +1,28 @@
+import type { MemberContext, RouteBinding } from "./http/bindRoute";
+import type { TaskBinding } from "./tasks/defineTask";
+
+/** Changes that other features react to inside the same transaction, without the emitter importing them. */
+export interface DomainEvents {
+  /** A staff member was deactivated or became a customer. */
+  staffRemoved: { membershipId: string };
+  jobArchived: { jobId: string };
+  /** A deletion request was completed: erase this membership's coordinates and inbox. */
+  membershipErased: { membershipId: string };
+}
+
+export type DomainEventListeners = {
+  [Name in keyof DomainEvents]?: (context: MemberContext, event: DomainEvents[Name]) => Promise<void>;
+};
+
+export interface ConstraintError {
+  code: string;
+  field?: string;
+}
+
+export interface ServerFeature {
+  routes: readonly RouteBinding[];
+  tasks?: readonly TaskBinding[];
+  listeners?: DomainEventListeners;
+  /** Maps the name of a unique or exclusion constraint to the 409 that reports its violation. */
+  constraintErrors?: Record<string, ConstraintError>;
+}

@@ -1,0 +1,29 @@
+import helmet from "@fastify/helmet";
+import fastifyStatic from "@fastify/static";
+import type { FastifyInstance, FastifyReply } from "fastify";
+import type { ServerConfig } from "../config/loadConfig";
+
+/** Serves the web build's files, and its `index.html` for every screen under `/app/`. */
+export async function serveWebApp(
+  app: FastifyInstance,
+  { webDirectory, tileUrlTemplate }: ServerConfig
+): Promise<void> {
+  if (!webDirectory) return;
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", "blob:", "data:", ...(tileUrlTemplate ? [new URL(tileUrlTemplate).origin] : [])],
+        connectSrc: ["'self'", "blob:", "data:"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", "data:"],
+        upgradeInsecureRequests: null
+      }
+    },
+    // A Mapbox token with URL restrictions needs the origin in the Referer header.
+    referrerPolicy: { policy: "strict-origin" }
+  });
+  await app.register(fastifyStatic, { root: webDirectory });
+  const sendIndex = (_request: unknown, reply: FastifyReply): FastifyReply => reply.sendFile("index.html");
+  app.get("/app", sendIndex);
+  app.get("/app/*", sendIndex);
+}

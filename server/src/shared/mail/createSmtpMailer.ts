@@ -1,0 +1,32 @@
+import { isLoopbackUrl } from "@crewpost/core/api/urls";
+import nodemailer from "nodemailer";
+
+/** Mail is plain text, so users' text in it cannot become markup. */
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<void>;
+}
+
+const smtpTimeoutMs = 10_000;
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = nodemailer.createTransport({
+    url: smtpUrl,
+    requireTLS: !isLoopbackUrl(smtpUrl),
+    // A relay on loopback usually offers STARTTLS with a certificate that cannot be verified.
+    ignoreTLS: isLoopbackUrl(smtpUrl),
+    connectionTimeout: smtpTimeoutMs,
+    greetingTimeout: smtpTimeoutMs,
+    socketTimeout: smtpTimeoutMs
+  });
+  return {
+    async sendMail(mail) {
+      await transport.sendMail({ ...mail, from });
+    }
+  };
+}
