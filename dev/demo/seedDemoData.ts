@@ -1,0 +1,34 @@
+import { sql } from "kysely";
+import { startLocalServer } from "../server/startLocalServer";
+import { testLogins } from "../testLogins";
+import { seedClockHistory } from "./seedClockHistory";
+import { type Demo, seedOrganisation } from "./seedOrganisation";
+
+const featureSeeds: ((demo: Demo) => Promise<void>)[] = [seedClockHistory];
+
+/** Creates the demo contractor through the API, unless the database already has it. */
+export async function seedDemoData(databaseUrl: string): Promise<void> {
+  const server = await startLocalServer({ databaseUrl });
+  try {
+    if (
+      await server.db
+        .selectFrom("memberships")
+        .select("id")
+        .where("invitedEmail", "=", testLogins.admin.email)
+        .executeTakeFirst()
+    )
+      return;
+    console.log("Creating the demo data…");
+    const demo = await seedOrganisation(server);
+    for (const seedFeature of featureSeeds) {
+      await seedFeature(demo);
+      server.clock.setInstant(null);
+    }
+    // Discards the mail and notifications that seeding enqueued.
+    await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
+      server.db
+    );
+  } finally {
+    await server.stop();
+  }
+}
