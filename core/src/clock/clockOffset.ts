@@ -23,6 +23,13 @@ export function exceedsSkewThreshold(offsetSeconds: number): boolean {
   return Math.abs(offsetSeconds) > skewThresholdSeconds;
 }
 
+/** Moves a tap up to the previous punch if a small clock adjustment put it earlier, which would make it a conflict. */
+export function keepPunchOrder(at: string, previousAt: string | undefined): string {
+  return previousAt && at < previousAt && !exceedsSkewThreshold(getElapsedMs(at, previousAt) / secondMs)
+    ? previousAt
+    : at;
+}
+
 export function hasClockSkew(input: PunchInput, storedAt: string, receivedAt: string): boolean {
   return [
     input.clockOffsetSeconds ?? 0,

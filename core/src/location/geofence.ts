@@ -13,7 +13,6 @@ export interface Geofence extends Coordinates {
 }
 
 export const locationErrors = ["permission_denied", "location_off", "timeout"] as const;
-export type LocationError = (typeof locationErrors)[number];
 
 /** A position as the phone reports it, or the reason that there is none. */
 export const locationReadingSchema = z

@@ -1,0 +1,30 @@
+const esmPackages = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@gorhom",
+  "@noble",
+  "@shopify",
+  "nativewind",
+  "sonner-native",
+  "standard-navigation",
+  "uuid"
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/src/**/*.test.tsx"],
+    resolver: "react-native-worklets/jest/resolver",
+    setupFilesAfterEnv: ["<rootDir>/test/mockNativeModules.ts"],
+    moduleNameMapper: { "^axios$": require.resolve("axios/dist/browser/axios.cjs") },
+    transformIgnorePatterns: [
+      `node_modules/(?!${esmPackages.join("|")})`,
+      "/node_modules/react-native-(reanimated|worklets)/plugin/",
+      "/node_modules/@react-native/babel-preset/"
+    ]
+  }))
+};

@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import ErrorState from "../shared/ui/ErrorState";
+import Logo from "../shared/ui/Logo";
+import Spinner from "../shared/ui/Spinner";
+
+interface SplashScreenProps {
+  error: Error | null;
+  onRetry(): void;
+}
+
+export default function SplashScreen({ error, onRetry }: SplashScreenProps): ReactNode {
+  return (
+    <View className="flex-1 items-center justify-center gap-4 bg-page p-4">
+      <Logo size={96} />
+      {error ? <ErrorState error={error} onRetry={onRetry} /> : <Spinner />}
+    </View>
+  );
+}

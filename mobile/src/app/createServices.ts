@@ -1,0 +1,138 @@
+import { HttpError } from "@crewpost/core/api/errors";
+import { getRouteId } from "@crewpost/core/api/route";
+import { membershipRoutes } from "@crewpost/core/memberships/routes";
+import { allRoutes } from "@crewpost/core/routes";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { QueryClient } from "@tanstack/react-query";
+import type { AxiosAdapter } from "axios";
+import { createApiClient } from "../shared/api/createApiClient";
+import { NetworkError } from "../shared/api/errors";
+import { buildQueryKey, refetchAfterWrite, refetchQueries, routesById } from "../shared/api/queryKeys";
+import { createDeviceClock } from "../shared/device/createDeviceClock";
+import type { LocationSource } from "../shared/device/readLocation";
+import { restoreLanguage } from "../shared/i18n/languagePreference";
+import { commitWriteToCache } from "../shared/offline/commitWriteToCache";
+import { createConnectionMonitor } from "../shared/offline/createConnectionMonitor";
+import { createPersistentCache } from "../shared/offline/createPersistentCache";
+import { createWriteQueue } from "../shared/offline/createWriteQueue";
+import type { FeatureRegistry } from "../shared/registry/appFeature";
+import type { AppServices } from "../shared/services";
+import { createSession, type Session } from "../shared/session/createSession";
+import type { KeyValueStorage } from "../shared/storage/keyValueStorage";
+import { showErrorToast } from "../shared/ui/toasts";
+
+/** What an entry point hands to `createApp`. */
+export interface AppDependencies {
+  apiUrl: string;
+  locationSource: LocationSource;
+  /** Defaults to the platform's HTTP stack. */
+  httpAdapter?: AxiosAdapter;
+}
+
+function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // `synchronizeData` and change events refetch. Requests fail instead of pausing, so screens can say "offline".
+      queries: { networkMode: "always", retry: false, staleTime: 30_000, refetchOnWindowFocus: false },
+      mutations: { networkMode: "always", gcTime: 0 }
+    }
+  });
+  for (const route of allRoutes) {
+    if (route.offlineCache)
+      queryClient.setQueryDefaults([{ routeId: getRouteId(route) }], { gcTime: Infinity });
+  }
+  return queryClient;
+}
+
+export function createServices(
+  { apiUrl, locationSource, httpAdapter }: AppDependencies,
+  registry: FeatureRegistry
+): AppServices {
+  const queryClient = createQueryClient();
+  const connection = createConnectionMonitor(apiUrl);
+  const clock = createDeviceClock(AsyncStorage);
+  const session: Session = createSession(AsyncStorage, () => {
+    queue.setSender(null);
+    queryClient.clear();
+    return Promise.all([
+      cache.clearEntries(),
+      ...registry.signOutHandlers.map((handleSignOut) => handleSignOut())
+    ]);
+  });
+  const getUserId = (): string | undefined => session.store.getState().credentials?.userId;
+  const cache = createPersistentCache(AsyncStorage, queryClient, getUserId);
+  const durableStorage: KeyValueStorage = {
+    ...AsyncStorage,
+    setItem: (key, value) =>
+      AsyncStorage.setItem(key, value).catch(() =>
+        cache.evictEntries().then(() => AsyncStorage.setItem(key, value))
+      )
+  };
+
+  function handleRefusal(error: HttpError): void {
+    if (error.status === 401)
+      void session.endSession(error.code === "licence_inactive" ? error.code : "unauthenticated");
+    if (error.status !== 403) return;
+    showErrorToast(error);
+    // The refetched grants hide the feature.
+    void queryClient.invalidateQueries(
+      { queryKey: buildQueryKey(membershipRoutes.listOwnMemberships, null, "single", {}) },
+      { cancelRefetch: false }
+    );
+  }
+
+  const apiClient = createApiClient({
+    baseUrl: apiUrl,
+    adapter: httpAdapter,
+    getSession: () => ({
+      token: session.store.getState().credentials?.token,
+      orgId: session.store.getState().orgId
+    }),
+    onServerTime: clock.observeServerTime,
+    onSettled(error, token) {
+      connection.reportReachability(!(error instanceof NetworkError));
+      if (error instanceof HttpError && token && token === session.store.getState().credentials?.token)
+        handleRefusal(error);
+    }
+  });
+
+  const queue = createWriteQueue({
+    storage: durableStorage,
+    apiClient,
+    definitions: registry.queuedWrites,
+    onRefused: showErrorToast,
+    async onSettled(write, error) {
+      const route = routesById.get(write.routeId);
+      if (!route || write.userId !== getUserId()) return;
+      if (error) showErrorToast(error);
+      else await commitWriteToCache(queryClient, registry.queueReducers, write).catch(console.error);
+      await cache.waitForWrites();
+      void refetchAfterWrite(queryClient, route);
+    }
+  });
+
+  return {
+    apiUrl,
+    apiClient,
+    queryClient,
+    session,
+    queue,
+    connection,
+    clock,
+    locationSource,
+    durableStorage,
+    registry,
+    async restoreState() {
+      await Promise.all([
+        session.restoreSession().then(cache.restoreEntries),
+        queue.restoreWrites(),
+        clock.restoreOffset(),
+        restoreLanguage()
+      ]);
+    },
+    synchronizeData() {
+      queue.flushWrites();
+      return refetchQueries(queryClient);
+    }
+  };
+}

@@ -1,0 +1,50 @@
+import { allowCustomers, allowMembers, allowStaff } from "@crewpost/core/api/access";
+import type { AppFeature } from "../../shared/registry/appFeature";
+import { defineSection } from "../../shared/registry/sections";
+import AccountButton from "./components/AccountButton";
+import LanguageSync from "./components/LanguageSync";
+import { en } from "./i18n/en";
+import { es } from "./i18n/es";
+import ContactDetailsScreen from "./screens/ContactDetailsScreen";
+import EmailChangeScreen from "./screens/EmailChangeScreen";
+import MeScreen from "./screens/MeScreen";
+import PasswordChangeScreen from "./screens/PasswordChangeScreen";
+
+declare module "../../shared/i18n/translation" {
+  interface Catalogues {
+    accounts: typeof en;
+  }
+}
+
+declare module "../../shared/registry/navigation" {
+  interface ScreenParams {
+    CodeSignIn: { intent?: "reset-password" } | undefined;
+    Account: undefined;
+    ContactDetails: undefined;
+    EmailChange: undefined;
+    PasswordChange: undefined;
+  }
+}
+
+export const accountsFeature: AppFeature = {
+  translations: { accounts: { en, es } },
+  tabs: [{ key: "Me", access: allowStaff(), component: MeScreen }],
+  screens: [
+    { name: "Account", path: "account", access: allowMembers(), component: MeScreen },
+    {
+      name: "ContactDetails",
+      path: "account/contact",
+      access: allowMembers(),
+      component: ContactDetailsScreen
+    },
+    { name: "EmailChange", path: "account/email", access: allowMembers(), component: EmailChangeScreen },
+    {
+      name: "PasswordChange",
+      path: "account/password",
+      access: allowMembers(),
+      component: PasswordChangeScreen
+    }
+  ],
+  sections: [defineSection("tabHeader", { order: 90, access: allowCustomers(), component: AccountButton })],
+  backgroundTasks: [{ access: allowMembers(), component: LanguageSync }]
+};

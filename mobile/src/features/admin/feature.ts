@@ -1,0 +1,22 @@
+import { allowAdmins } from "@crewpost/core/api/access";
+import type { AppFeature } from "../../shared/registry/appFeature";
+import { defineSection } from "../../shared/registry/sections";
+import SetupChecklist from "./components/SetupChecklist";
+import { en } from "./i18n/en";
+import { es } from "./i18n/es";
+import AdminScreen from "./screens/AdminScreen";
+
+declare module "../../shared/i18n/translation" {
+  interface Catalogues {
+    admin: typeof en;
+  }
+}
+
+export const adminFeature: AppFeature = {
+  translations: { admin: { en, es } },
+  tabs: [{ key: "Admin", access: allowAdmins(), component: AdminScreen }],
+  sections: [
+    defineSection("admin", { order: 0, access: allowAdmins(), component: SetupChecklist }),
+    defineSection("todayAlerts", { order: 0, access: allowAdmins(), component: SetupChecklist })
+  ]
+};

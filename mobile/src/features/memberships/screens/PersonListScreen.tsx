@@ -1,0 +1,78 @@
+import { membershipRoutes } from "@crewpost/core/memberships/routes";
+import { type ReactNode, useState } from "react";
+import { usePagedList } from "../../../shared/api/useApiQuery";
+import { joinDetails } from "../../../shared/i18n/format";
+import { useTranslate } from "../../../shared/i18n/translation";
+import ListScreen from "../../../shared/layout/ListScreen";
+import { useAppNavigation } from "../../../shared/registry/navigation";
+import Button from "../../../shared/ui/Button";
+import EmptyState from "../../../shared/ui/EmptyState";
+import ListRow from "../../../shared/ui/ListRow";
+import PillGroup from "../../../shared/ui/PillGroup";
+import SearchField from "../../../shared/ui/SearchField";
+import MembershipBadge from "../components/MembershipBadge";
+
+const filters = {
+  active: { active: true },
+  customer: { active: true, role: "customer" },
+  inactive: { active: false }
+} as const;
+type FilterName = keyof typeof filters;
+
+export default function PersonListScreen(): ReactNode {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const [search, setSearch] = useState("");
+  const [filterName, setFilterName] = useState<FilterName>("active");
+  const query = usePagedList(
+    membershipRoutes.listMemberships,
+    { query: { ...filters[filterName], search } },
+    { keepsPreviousData: true }
+  );
+  const filterOptions = (Object.keys(filters) as FilterName[]).map((value) => ({
+    value,
+    label: t(`memberships.filters.${value}`)
+  }));
+  return (
+    <ListScreen
+      title={t("memberships.title")}
+      subtitle={t("memberships.subtitle")}
+      query={query}
+      items={query.data?.items}
+      renderItem={(person) => (
+        <ListRow
+          icon={person.role === "customer" ? "storefront" : "person"}
+          title={person.name}
+          subtitle={joinDetails(
+            t(`common.roles.${person.role}`),
+            person.employeeNumber && `#${person.employeeNumber}`
+          )}
+          accessory={!(person.active && person.openedAt) && <MembershipBadge membership={person} />}
+          onPress={() => navigation.navigate("PersonEditor", { id: person.id })}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon="person-search"
+          title={t("memberships.empty")}
+          message={t("memberships.emptyHint")}
+        />
+      }
+      footer={
+        <Button
+          icon="person-add"
+          label={t("memberships.add")}
+          onPress={() => navigation.navigate("PersonEditor")}
+        />
+      }
+    >
+      <SearchField onSearch={setSearch} placeholder={t("memberships.searchPlaceholder")} />
+      <PillGroup
+        label={t("memberships.filter")}
+        options={filterOptions}
+        value={filterName}
+        onChange={setFilterName}
+      />
+    </ListScreen>
+  );
+}

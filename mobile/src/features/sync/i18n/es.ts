@@ -1,0 +1,25 @@
+import type { en } from "./en";
+
+export const es: typeof en = {
+  offline: "Sin conexión.",
+  unreachable: "No hay conexión con Crewpost.",
+  waiting_one: "{{count}} registro guardado en el teléfono.",
+  waiting_other: "{{count}} registros guardados en el teléfono.",
+  refused_one: "{{count}} registro no fue aceptado.",
+  refused_other: "{{count}} registros no fueron aceptados.",
+  review: "Revisar",
+  title: "Sin enviar",
+  explanation:
+    "Están guardados en este teléfono. Se envían, con su hora original, cuando Crewpost está abierto y tiene conexión.",
+  empty: "Todo está enviado",
+  emptyHint: "Lo que registres sin conexión espera aquí hasta que se envíe.",
+  sendNow: "Enviar ahora",
+  notAccepted: "No aceptado",
+  membershipEnded:
+    "No se puede enviar porque ya no tienes acceso a esa organización. Muéstraselo a tu empleador.",
+  discard: {
+    action: "Descartar",
+    title: "¿Descartar este registro?",
+    message: "Nunca se envió y no se podrá recuperar."
+  }
+};

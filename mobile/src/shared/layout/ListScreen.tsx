@@ -1,0 +1,47 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { ApiQuery } from "../api/useApiQuery";
+import QueryView from "./QueryView";
+import ScreenFrame, { getColumnClass, type ScreenFrameProps } from "./ScreenFrame";
+import { useRefreshControl } from "./useRefreshControl";
+
+interface ListScreenProps<Item> extends ScreenFrameProps {
+  /** Supplies the loading, error and offline states, and the next page. */
+  query: ApiQuery<unknown> & { loadNextPage?(): void };
+  items: readonly Item[] | undefined;
+  renderItem(item: Item): ReactNode;
+  emptyState: ReactNode;
+}
+
+/** A screen with a long, recycled list. `children` scroll above it. */
+export default function ListScreen<Item extends { id: string }>({
+  query,
+  items = [],
+  renderItem,
+  emptyState,
+  children,
+  ...frameProps
+}: ListScreenProps<Item>): ReactNode {
+  const columnClass = getColumnClass(frameProps.isWide);
+  return (
+    <ScreenFrame {...frameProps}>
+      <FlashList
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <View className={`pt-2.5 ${columnClass}`}>{renderItem(item)}</View>}
+        onEndReached={query.loadNextPage}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={useRefreshControl()}
+        contentContainerStyle={{ paddingBottom: 24 }}
+        ListHeaderComponent={
+          <View className={`gap-3 ${children ? "pb-1 pt-2.5" : ""} ${columnClass}`}>
+            {children}
+            <QueryView query={query}>{() => items.length === 0 && emptyState}</QueryView>
+          </View>
+        }
+      />
+    </ScreenFrame>
+  );
+}

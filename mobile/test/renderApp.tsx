@@ -1,0 +1,56 @@
+import { randomUUID } from "node:crypto";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { cleanup, configure, render } from "@testing-library/react-native";
+import { createApp } from "../src/app/createApp";
+import { createInMemoryServer } from "./createInMemoryServer";
+
+configure({ asyncUtilTimeout: 60_000 });
+
+const queryClients = [];
+afterEach(() => {
+  cleanup();
+  for (const queryClient of queryClients.splice(0)) queryClient.clear();
+});
+
+const onSiteLocationSource = {
+  getPermission: async () => "granted",
+  requestPermission: async () => "granted",
+  getFix: async () => ({ lat: 41.8805, lng: -87.63, accuracyM: 10, timestampMs: Date.now() })
+};
+
+/** Renders the whole app, signed in, against an in-memory server with `responses` as `[route, fixture]` pairs. */
+export async function renderApp({ role = "employee", grants, responses = [], locationSource = {} }) {
+  const orgId = randomUUID();
+  const organisation = {
+    id: orgId,
+    name: "Test Contractor",
+    timezone: "America/Chicago",
+    workweekStartDay: 1,
+    lateThresholdMinutes: 5
+  };
+  const membership = {
+    id: randomUUID(),
+    userId: randomUUID(),
+    orgId,
+    organisation,
+    name: "Ana Ruiz",
+    role,
+    grants,
+    jobIds: [],
+    customerAccountId: null,
+    employeeNumber: null
+  };
+  const server = createInMemoryServer(membership);
+  for (const [route, response] of responses) server.setResponse(route, response);
+
+  await AsyncStorage.clear();
+  const { App, services } = createApp({
+    apiUrl: "http://localhost",
+    httpAdapter: server.httpAdapter,
+    locationSource: { ...onSiteLocationSource, ...locationSource }
+  });
+  queryClients.push(services.queryClient);
+  await services.session.startSession({ token: "token", userId: membership.userId });
+  render(<App />);
+  return { server, services };
+}
