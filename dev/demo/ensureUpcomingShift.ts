@@ -9,7 +9,7 @@ import { testLogins } from "../testLogins";
 
 const startGranularityMs = 15 * minuteMs;
 
-async function getDemoActor(server: LocalServer, email: string): Promise<Actor> {
+export async function getDemoActor(server: LocalServer, email: string): Promise<Actor> {
   const { id } = await server.db
     .selectFrom("memberships")
     .select("id")
