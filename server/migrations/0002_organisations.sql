@@ -13,6 +13,7 @@ create table customer_accounts (
   name text not null,
   unique (org_id, id)
 );
+create index on customer_accounts (org_id, fold_text(name), id);
 
 create table jobs (
   id uuid primary key,

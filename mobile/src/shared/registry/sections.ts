@@ -13,6 +13,8 @@ export interface SlotProps {
   todayAlerts: object;
   today: object;
   jobs: object;
+  /** Plain rows inside the Quality card. */
+  quality: object;
   tickets: object;
   people: object;
   admin: object;
