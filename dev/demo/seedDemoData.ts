@@ -2,9 +2,35 @@ import { sql } from "kysely";
 import { startLocalServer } from "../server/startLocalServer";
 import { testLogins } from "../testLogins";
 import { seedClockHistory } from "./seedClockHistory";
+import { seedCompliance } from "./seedCompliance";
+import { seedHours } from "./seedHours";
+import { seedInspections } from "./seedInspections";
+import { seedInstructions } from "./seedInstructions";
+import { seedInvoices } from "./seedInvoices";
+import { seedJobDetails } from "./seedJobDetails";
+import { seedMessages } from "./seedMessages";
 import { type Demo, seedOrganisation } from "./seedOrganisation";
+import { seedPay } from "./seedPay";
+import { seedRequests } from "./seedRequests";
+import { seedSchedule } from "./seedSchedule";
+import { seedSurveys } from "./seedSurveys";
+import { seedTickets } from "./seedTickets";
 
-const featureSeeds: ((demo: Demo) => Promise<void>)[] = [seedClockHistory];
+const featureSeeds: ((demo: Demo) => Promise<void>)[] = [
+  seedClockHistory,
+  seedJobDetails,
+  seedInstructions,
+  seedCompliance,
+  seedHours,
+  seedSchedule,
+  seedInspections,
+  seedSurveys,
+  seedTickets,
+  seedRequests,
+  seedMessages,
+  seedPay,
+  seedInvoices
+];
 
 /** Creates the demo contractor through the API, unless the database already has it. */
 export async function seedDemoData(databaseUrl: string): Promise<void> {

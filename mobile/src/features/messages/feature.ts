@@ -1,0 +1,3 @@
+import type { AppFeature } from "../../shared/registry/appFeature";
+
+export const messagesFeature: AppFeature = {};

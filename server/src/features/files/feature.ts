@@ -1,0 +1,3 @@
+import type { ServerFeature } from "../../shared/feature";
+
+export const filesFeature: ServerFeature = { routes: [] };
