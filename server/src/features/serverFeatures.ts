@@ -6,7 +6,7 @@ import { complianceFeature } from "./compliance/feature";
 import { customersFeature } from "./customers/feature";
 import { deficienciesFeature } from "./deficiencies/feature";
 import { deletionFeature } from "./deletion/feature";
-import { filesFeature } from "./files/feature";
+import { createFilesFeature } from "./files/feature";
 import { healthFeature } from "./health/feature";
 import { hoursFeature } from "./hours/feature";
 import { importsFeature } from "./imports/feature";
@@ -27,7 +27,7 @@ import { scheduledWorkFeature } from "./scheduledWork/feature";
 import { surveysFeature } from "./surveys/feature";
 import { ticketsFeature } from "./tickets/feature";
 
-export const serverFeatures: readonly ServerFeature[] = [
+const recordFeatures: readonly ServerFeature[] = [
   accountsFeature,
   attendanceFeature,
   clockFeature,
@@ -35,7 +35,6 @@ export const serverFeatures: readonly ServerFeature[] = [
   customersFeature,
   deficienciesFeature,
   deletionFeature,
-  filesFeature,
   healthFeature,
   hoursFeature,
   importsFeature,
@@ -55,4 +54,9 @@ export const serverFeatures: readonly ServerFeature[] = [
   scheduledWorkFeature,
   surveysFeature,
   ticketsFeature
+];
+
+export const serverFeatures: readonly ServerFeature[] = [
+  ...recordFeatures,
+  createFilesFeature(recordFeatures)
 ];

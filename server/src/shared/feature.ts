@@ -19,10 +19,15 @@ export interface ConstraintError {
   field?: string;
 }
 
+/** Whether the member may read the record `ownerId`, by both grant and scope, and therefore its file. */
+type FileReadRule = (context: MemberContext, ownerId: string, fileId: string) => Promise<boolean>;
+
 export interface ServerFeature {
   routes: readonly RouteBinding[];
   tasks?: readonly TaskBinding[];
   listeners?: DomainEventListeners;
   /** Maps the name of a unique or exclusion constraint to the 409 that reports its violation. */
   constraintErrors?: Record<string, ConstraintError>;
+  /** By owner type. The file routes do not serve the files of an owner type that has no rule. */
+  fileReadRules?: Record<string, FileReadRule>;
 }

@@ -1,0 +1,47 @@
+import { createNotFoundError, HttpError } from "@crewpost/core/api/errors";
+import type { StoredFile } from "@crewpost/core/files/schemas";
+import { encodeImage } from "../../shared/files/encodeImage";
+import { assertCompletePdf, hasImageHeader, hasPdfHeader } from "../../shared/files/fileFormats";
+import { buildUploadColumns } from "../../shared/files/fileStorage";
+import type { MemberContext } from "../../shared/http/bindRoute";
+import { createIdConflictError } from "../../shared/http/idempotency";
+
+async function encodeUpload(
+  upload: Uint8Array
+): Promise<Pick<StoredFile, "contentType"> & { content: Buffer; thumbnail?: Buffer }> {
+  if (hasImageHeader(upload)) return { contentType: "image/jpeg", ...(await encodeImage(upload)) };
+  if (!hasPdfHeader(upload))
+    throw new HttpError(400, "unsupported_file", "the body is not a JPEG, PNG or PDF");
+  assertCompletePdf(upload);
+  const content = Buffer.from(upload.buffer, upload.byteOffset, upload.byteLength);
+  return { contentType: "application/pdf", content };
+}
+
+/** Needs no transaction, so no database connection is held while an image is decoded. */
+export async function storeUpload(
+  context: MemberContext,
+  id: string,
+  upload: Uint8Array
+): Promise<StoredFile> {
+  const { db, member, now } = context;
+  const uploadColumns = buildUploadColumns(context, upload);
+  const insertedFile = await db
+    .insertInto("files")
+    .values({ id, ...uploadColumns, ...(await encodeUpload(upload)) })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(["id", "contentType", "byteCount"])
+    .executeTakeFirst();
+  if (insertedFile) return insertedFile;
+
+  // A replay restarts the retention period of an ownerless file.
+  const existingFile = await db
+    .updateTable("files")
+    .set({ uploadedAt: now })
+    .where("id", "=", id)
+    .where("uploadedBy", "=", member.id)
+    .returning(["id", "contentType", "byteCount", "uploadHash"])
+    .executeTakeFirstOrThrow(() => createNotFoundError("file", id));
+  if (!existingFile.uploadHash.equals(uploadColumns.uploadHash)) throw createIdConflictError(id);
+  context.setStatus(200);
+  return existingFile;
+}
