@@ -117,3 +117,12 @@ test("the proposed job is the shift's, else the nearest, and after travel a diff
     selectJobId(travelPunches, toInstant(70))
   ]).toEqual(["south", "north", "south"]);
 });
+
+test("returning from a break is not late for someone who clocked in 3 hours early", () => {
+  const punches = applyPunches([
+    { id: "1", type: "in", jobId: "south", at: toInstant(14 * 60) },
+    { id: "2", type: "out", jobId: "south", at: toInstant(19 * 60), outReason: "break" },
+    { id: "3", type: "in", jobId: "south", at: toInstant(19 * 60 + 15) }
+  ]);
+  expect(punches[2]).toMatchObject({ shiftId: "evening", flags: ["no_location"] });
+});

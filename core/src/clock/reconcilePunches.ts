@@ -40,19 +40,30 @@ function findFittingPunches<P extends TimelinePunch>(
   return [];
 }
 
-/** Gives each punch its entry and shift, and keeps `late` only on the first `in` of a shift. */
+/** Whether an earlier entry belongs to the shift of `inPunch`, or ran into that shift at its job. */
+function isShiftUnderway(
+  inPunch: TimelinePunch,
+  earlierEntries: readonly TimeEntry<TimelinePunch>[],
+  shifts: readonly ShiftInterval[]
+): boolean {
+  const block = findShiftBlock(shifts, inPunch.shiftId);
+  const shiftIds: (string | null)[] = block?.shiftIds ?? [inPunch.shiftId];
+  return earlierEntries.some(
+    ({ inPunch: { shiftId }, outPunch }) =>
+      shiftIds.includes(shiftId) || (block && outPunch?.jobId === block.jobId && outPunch.at > block.start)
+  );
+}
+
+/** Gives each punch its entry and shift, and keeps `late` only on the `in` with which work on a shift begins. */
 function linkEntryPunches<P extends TimelinePunch>(
   entries: readonly TimeEntry<P>[],
   shifts: readonly ShiftInterval[]
 ): P[] {
-  const startedShiftIds = new Set<string | null>();
-  return entries.flatMap(({ inPunch, outPunch }) => {
-    const { id: entryId, shiftId } = inPunch;
-    const flags = startedShiftIds.has(shiftId)
-      ? inPunch.flags.filter((flag) => flag !== "late")
-      : inPunch.flags;
-    for (const id of findShiftBlock(shifts, shiftId)?.shiftIds ?? [shiftId]) startedShiftIds.add(id);
-    const link = { status: "accepted", entryId, shiftId } as const;
+  return entries.flatMap(({ inPunch, outPunch }, index) => {
+    const flags = inPunch.flags.filter(
+      (flag) => flag !== "late" || !isShiftUnderway(inPunch, entries.slice(0, index), shifts)
+    );
+    const link = { status: "accepted", entryId: inPunch.id, shiftId: inPunch.shiftId } as const;
     return [{ ...inPunch, ...link, flags }, ...(outPunch ? [{ ...outPunch, ...link }] : [])];
   });
 }
