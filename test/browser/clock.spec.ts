@@ -254,3 +254,20 @@ test("removing the clock grant hides the clock in an open app", async ({
   await page.goto("/app/shift");
   await expect(getText(page, "Not enabled by your employer/contractor.")).toBeVisible();
 });
+
+test("with the phone's storage full, the app says that the punch was not saved", async ({
+  employee,
+  openApp
+}) => {
+  const { page } = await openApp({ actor: employee });
+  await expect(getButton(page, "Clock In")).toBeVisible();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException("The quota has been exceeded.", "QuotaExceededError");
+    };
+  });
+  await getButton(page, "Clock In").click();
+  await expect(getText(page, /^Not saved: this phone's storage is full/)).toBeVisible();
+  await expect(getText(page, "Not clocked in")).toBeVisible();
+  expect(await listPunches(employee)).toEqual([]);
+});

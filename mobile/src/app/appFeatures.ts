@@ -21,6 +21,7 @@ import { payFeature } from "../features/pay/feature";
 import { payrollFeature } from "../features/payroll/feature";
 import { peopleFeature } from "../features/people/feature";
 import { qualityFeature } from "../features/quality/feature";
+import { releasesFeature } from "../features/releases/feature";
 import { replacementsFeature } from "../features/replacements/feature";
 import { requestsFeature } from "../features/requests/feature";
 import { scheduleFeature } from "../features/schedule/feature";
@@ -57,6 +58,7 @@ export const appFeatures: readonly AppFeature[] = [
   payrollFeature,
   peopleFeature,
   qualityFeature,
+  releasesFeature,
   replacementsFeature,
   requestsFeature,
   scheduleFeature,

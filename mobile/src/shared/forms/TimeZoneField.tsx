@@ -1,28 +1,25 @@
-import { rawTimeZones } from "@vvo/tzdb";
+import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import type { FieldProps } from "./FieldFrame";
 import SelectField from "./SelectField";
-
-const zoneOptions = rawTimeZones
-  .map(({ name, alternativeName, mainCities, countryCode }) => ({
-    value: name,
-    label: alternativeName,
-    description: mainCities.join(", "),
-    isDomestic: countryCode === "US"
-  }))
-  .sort((left, right) => Number(right.isDomestic) - Number(left.isDomestic));
 
 interface TimeZoneFieldProps extends FieldProps<string> {
   placeholder?: string;
 }
 
 export default function TimeZoneField(props: TimeZoneFieldProps): ReactNode {
+  // The list is large, so the web build loads it on demand.
+  const { data: options = [] } = useQuery({
+    queryKey: ["timeZoneOptions"],
+    queryFn: async () => (await import("./timeZoneOptions")).timeZoneOptions,
+    staleTime: Infinity
+  });
   const { value } = props;
-  const isUnlisted = !!value && !zoneOptions.some((option) => option.value === value);
+  const isUnlisted = !!value && !options.some((option) => option.value === value);
   return (
     <SelectField
       {...props}
-      options={isUnlisted ? [{ value, label: value.replaceAll("_", " ") }, ...zoneOptions] : zoneOptions}
+      options={isUnlisted ? [{ value, label: value.replaceAll("_", " ") }, ...options] : options}
     />
   );
 }

@@ -22,7 +22,19 @@ export async function serveWebApp(
     // A Mapbox token with URL restrictions needs the origin in the Referer header.
     referrerPolicy: { policy: "strict-origin" }
   });
-  await app.register(fastifyStatic, { root: webDirectory });
+  await app.register(fastifyStatic, {
+    root: webDirectory,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders(response, filePath) {
+      const hasContentHash = /[0-9a-f]{32}[^/]*$/.test(filePath);
+      response.setHeader(
+        "cache-control",
+        hasContentHash ? "public, max-age=31536000, immutable" : "no-cache"
+      );
+      response.setHeader("vary", "accept-encoding");
+    }
+  });
   const sendIndex = (_request: unknown, reply: FastifyReply): FastifyReply => reply.sendFile("index.html");
   app.get("/app", sendIndex);
   app.get("/app/*", sendIndex);
