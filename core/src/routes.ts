@@ -17,6 +17,7 @@ import { invoiceRoutes } from "./invoices/routes";
 import { jobRoutes } from "./jobs/routes";
 import { membershipRoutes } from "./memberships/routes";
 import { messageRoutes } from "./messages/routes";
+import { openApiRoutes } from "./openApi/routes";
 import { organisationRoutes } from "./organisations/routes";
 import { payRoutes } from "./pay/routes";
 import { payrollRoutes } from "./payroll/routes";
@@ -46,6 +47,7 @@ const routeGroups: Record<string, Route>[] = [
   jobRoutes,
   membershipRoutes,
   messageRoutes,
+  openApiRoutes,
   organisationRoutes,
   payRoutes,
   payrollRoutes,

@@ -79,3 +79,12 @@ export function hasAccess(principal: Principal, rule: AccessRule): boolean {
       (clause.grants.length === 0 || clause.grants.some((grant) => principal.grants.includes(grant)))
   );
 }
+
+export function describeAccessRule(rule: AccessRule): string {
+  return rule
+    .map(
+      (clause) =>
+        `role ${clause.roles.join("|")}${clause.grants.length ? ` with grant ${clause.grants.join("|")}` : ""}`
+    )
+    .join(", or ");
+}

@@ -4,7 +4,9 @@ export const errorBodySchema = z.object({
   code: z.string(),
   message: z.string(),
   /** Maps a field's dotted path to an error code. */
-  fields: z.record(z.string(), z.string()).optional()
+  fields: z.record(z.string(), z.string()).optional(),
+  /** Values that the app needs to explain the error, such as the times of a clashing shift. */
+  details: z.record(z.string(), z.string()).optional()
 });
 
 /** An error response of the API: thrown by handlers on the server, and rebuilt by the client. */
@@ -13,7 +15,8 @@ export class HttpError extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
-    readonly fields?: Record<string, string>
+    readonly fields?: Record<string, string>,
+    readonly details?: Record<string, string>
   ) {
     super(message);
     this.name = "HttpError";

@@ -87,6 +87,14 @@ export function getPathPattern(route: Route): string {
   return typeof route.access === "string" ? route.path : `/orgs/:orgId${route.path}`;
 }
 
+export function listPathParamNames(route: Route): string[] {
+  return (
+    getPathPattern(route)
+      .match(/:\w+/g)
+      ?.map((segment) => segment.slice(1)) ?? []
+  );
+}
+
 export function buildPath(route: Route, params: Record<string, string | null | undefined>): string {
   return getPathPattern(route).replace(/:(\w+)/g, (_match, name: string) => {
     const value = params[name];

@@ -17,6 +17,7 @@ import { invoicesFeature } from "./invoices/feature";
 import { jobsFeature } from "./jobs/feature";
 import { membershipsFeature } from "./memberships/feature";
 import { messagesFeature } from "./messages/feature";
+import { openApiFeature } from "./openApi/feature";
 import { organisationsFeature } from "./organisations/feature";
 import { payFeature } from "./pay/feature";
 import { payrollFeature } from "./payroll/feature";
@@ -45,6 +46,7 @@ const recordFeatures: readonly ServerFeature[] = [
   jobsFeature,
   membershipsFeature,
   messagesFeature,
+  openApiFeature,
   organisationsFeature,
   payFeature,
   payrollFeature,

@@ -12,6 +12,7 @@ const server = registerTestServer({ now: "2027-01-12T18:00:00Z" });
 
 const expectedPublicRouteIds = [
   "GET /health",
+  "GET /openapi.json",
   "POST /auth/email/confirm",
   "POST /auth/login",
   "POST /auth/magic",

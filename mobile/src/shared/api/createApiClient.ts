@@ -57,8 +57,8 @@ function parseJsonBody(data: string | ArrayBuffer): unknown {
 function parseResponse(route: Route, { status, headers, data }: AxiosResponse): unknown {
   if (status >= 500) throw new Error(`status ${status}`);
   if (status >= 300) {
-    const { code, message, fields } = errorBodySchema.parse(parseJsonBody(data));
-    throw new HttpError(status, code, message, fields);
+    const { code, message, fields, details } = errorBodySchema.parse(parseJsonBody(data));
+    throw new HttpError(status, code, message, fields, details);
   }
   if (route.response !== fileResponseSchema) return route.response.parse(parseJsonBody(data));
   if (!headers[serverTimeHeader]) throw new Error(`header ${serverTimeHeader} is missing`);

@@ -31,6 +31,12 @@ export const en = {
     confirm: "Discard",
     cancel: "Keep editing"
   },
+  weeks: {
+    previous: "Previous week",
+    next: "Next week",
+    current: "This week",
+    returnToCurrent: "Go to this week"
+  },
   units: { hours: "{{hours}} h", minutes: "{{minutes}} min", hoursAndMinutes: "{{hours}} h {{minutes}} min" },
   roles: { employee: "Employee", supervisor: "Supervisor", customer: "Customer", admin: "Admin" },
   tabs: {

@@ -33,6 +33,12 @@ export const es: typeof en = {
     confirm: "Descartar",
     cancel: "Seguir editando"
   },
+  weeks: {
+    previous: "Semana anterior",
+    next: "Semana siguiente",
+    current: "Esta semana",
+    returnToCurrent: "Ir a esta semana"
+  },
   units: { hours: "{{hours}} h", minutes: "{{minutes}} min", hoursAndMinutes: "{{hours}} h {{minutes}} min" },
   roles: { employee: "Empleado", supervisor: "Supervisor", customer: "Cliente", admin: "Administrador" },
   tabs: {

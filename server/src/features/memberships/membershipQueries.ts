@@ -35,6 +35,7 @@ export function listMemberships(
     )
     .selectAll("memberships")
     .select([jobIdsColumn, email.as("email"), "users.phone as userPhone", "users.address as userAddress"])
+    .where("memberships.erasedAt", "is", null)
     .where((eb) => eb.and({ "memberships.orgId": orgId, "memberships.id": id, role, active }));
   if (search)
     query = query.where(

@@ -1,5 +1,5 @@
 // A record outside the caller's scope is 404, because the app hides a whole feature on 403.
-import { type AccessRule, hasAccess } from "@crewpost/core/api/access";
+import { type AccessRule, describeAccessRule, hasAccess } from "@crewpost/core/api/access";
 import { createNotFoundError, HttpError } from "@crewpost/core/api/errors";
 import { type RawBuilder, type Selectable, sql } from "kysely";
 import type { Db } from "../database/database";
@@ -9,10 +9,7 @@ import type { Member } from "./authenticateToken";
 
 export function requireAccess(member: Member, rule: AccessRule): void {
   if (hasAccess(member, rule)) return;
-  const requirements = rule.map(
-    ({ roles, grants }) => `role ${roles.join("|")}${grants.length ? ` with grant ${grants.join("|")}` : ""}`
-  );
-  throw new HttpError(403, "forbidden", `membership ${member.id} needs ${requirements.join(", or ")}`);
+  throw new HttpError(403, "forbidden", `membership ${member.id} needs ${describeAccessRule(rule)}`);
 }
 
 /** The scope of `jobs.view` and `clock`, which also covers jobs where the member has a nearby shift. */

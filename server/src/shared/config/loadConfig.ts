@@ -41,7 +41,12 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string("must be set").includes("@", "must contain an e-mail address"),
   HOST: createOptionalSchema(z.string()),
   PORT: createOptionalSchema(z.coerce.number("must be a port number").int().min(0).max(65535)),
-  TRUST_PROXY: createOptionalSchema(z.union([z.stringbool(), z.string()])),
+  TRUST_PROXY: createOptionalSchema(
+    z.union([
+      z.stringbool(),
+      z.string().regex(/^[\da-f.:/, ]+$/i, "must be true, false or a list of IP addresses and CIDR ranges")
+    ])
+  ),
   MAPBOX_ACCESS_TOKEN: createOptionalSchema(
     z.string().startsWith("pk.", "must be a public token (pk.…), because phones receive it")
   )

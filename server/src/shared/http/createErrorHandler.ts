@@ -19,7 +19,7 @@ function createUnavailableError(): HttpError {
 function convertDatabaseError(error: pg.DatabaseError, constraintErrors: ConstraintErrors): HttpError | null {
   const { code: sqlState = "", constraint = "" } = error;
   if (transientSqlStatePattern.test(sqlState)) return createUnavailableError();
-  if (sqlState === "23505" || sqlState === "23P01") {
+  if (sqlState === "23505" || sqlState === "23P01" || constraint in constraintErrors) {
     const { code, field } = constraintErrors[constraint] ?? { code: "id_conflict" };
     return new HttpError(
       409,
@@ -78,10 +78,10 @@ export function createErrorHandler(
   constraintErrors: ConstraintErrors
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => FastifyReply {
   return (error, request, reply) => {
-    const { status, code, message, fields } =
+    const { status, code, message, fields, details } =
       convertError(error, request, constraintErrors) ??
       new HttpError(500, "internal_error", `request ${request.id} failed`);
     if (status >= 500) request.log.error({ err: error }, "request failed");
-    return reply.status(status).type("application/json").send({ code, message, fields });
+    return reply.status(status).type("application/json").send({ code, message, fields, details });
   };
 }

@@ -5,6 +5,7 @@ import {
   type FileResponse,
   getPathPattern,
   getRouteId,
+  listPathParamNames,
   type Route
 } from "@crewpost/core/api/route";
 import { idSchema } from "@crewpost/core/values/fields";
@@ -38,8 +39,7 @@ async function authorizeRequest(
 }
 
 function createParamsSchema(route: Route): z.ZodType {
-  const names = getPathPattern(route).match(/(?<=:)\w+/g) ?? [];
-  return z.object(Object.fromEntries(names.map((name) => [name, idSchema])));
+  return z.object(Object.fromEntries(listPathParamNames(route).map((name) => [name, idSchema])));
 }
 
 function sendFile(reply: FastifyReply, { fileName, contentType, content }: FileResponse): FastifyReply {
