@@ -1,0 +1,44 @@
+import { complianceRoutes } from "@crewpost/core/compliance/routes";
+import type { EmployeeCompliance } from "@crewpost/core/compliance/schemas";
+import type { ReactNode } from "react";
+import { joinDetails } from "../../../shared/i18n/format";
+import { useTranslate } from "../../../shared/i18n/translation";
+import { useAppNavigation } from "../../../shared/registry/navigation";
+import { useHasAccess } from "../../../shared/session/useMembership";
+import Card from "../../../shared/ui/Card";
+import IconButton from "../../../shared/ui/IconButton";
+import CredentialRow from "./CredentialRow";
+
+interface EmployeeComplianceCardProps {
+  employee: EmployeeCompliance;
+}
+
+export default function EmployeeComplianceCard({
+  employee: { id, name, employeeNumber, credentials }
+}: EmployeeComplianceCardProps): ReactNode {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const canAdd = useHasAccess(complianceRoutes.createCredential.access);
+  return (
+    <Card
+      title={name}
+      subtitle={joinDetails(
+        employeeNumber && `#${employeeNumber}`,
+        credentials.length === 0 && t("compliance.noCredentials")
+      )}
+      accessory={
+        canAdd && (
+          <IconButton
+            icon="add"
+            label={t("compliance.addFor", { name })}
+            onPress={() => navigation.navigate("CredentialEditor", { employeeId: id })}
+          />
+        )
+      }
+    >
+      {credentials.map((credential) => (
+        <CredentialRow key={credential.id} credential={credential} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+export const en = {
+  title: "Compliance",
+  subtitle: "Licences and certifications",
+  searchPlaceholder: "Name or employee number",
+  noCredentials: "No credentials on file",
+  statuses: { expired: "Expired", expiring: "Expires soon" },
+  validThrough: "Valid through {{date}}",
+  expiredOn: "Was valid through {{date}}",
+  credentials: "Credentials",
+  credentialsHint: "Flagged in Compliance 30 days before they expire.",
+  add: "Add credential",
+  addFor: "Add credential for {{name}}",
+  edit: "Edit credential",
+  name: "Licence or certification",
+  namePlaceholder: "Security officer licence",
+  expiresOn: "Expiry date",
+  expiresOnHint: "The last day on which it is valid. After a renewal, change this date.",
+  remove: "Remove credential",
+  removeTitle: "Remove this credential?",
+  removeMessage: "{{credential}} will no longer be tracked for {{name}}.",
+  removed: "Credential removed",
+  errors: { too_many_credentials: "A person can have up to 50 credentials. Remove one first." }
+};

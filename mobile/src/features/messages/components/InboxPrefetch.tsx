@@ -1,0 +1,6 @@
+import { useInbox } from "../api/useInbox";
+
+export default function InboxPrefetch(): null {
+  useInbox();
+  return null;
+}
