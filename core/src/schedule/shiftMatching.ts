@@ -2,7 +2,7 @@
 import { compareInstants, getElapsedMs, hourMs } from "../time/durations";
 import type { Shift } from "./schemas";
 
-const earlyClockInWindowMs = 2 * hourMs;
+export const earlyClockInWindowMs = 2 * hourMs;
 
 /** A shift puts its job in the employee's scope for this long before its start and after its end. */
 export const shiftScopeMarginHours = 48;

@@ -1,36 +1,40 @@
-import { HttpError } from "@crewpost/core/api/errors";
-import { ownShiftTopic, scheduleRoutes, shiftTopic } from "@crewpost/core/schedule/routes";
-import { getEmployeeInScope, getJobInScope } from "../../shared/authorization/scope";
+import { scheduleRoutes } from "@crewpost/core/schedule/routes";
+import { getJobInScope } from "../../shared/authorization/scope";
 import type { ServerFeature } from "../../shared/feature";
 import { bindRoute } from "../../shared/http/bindRoute";
-import { shiftColumns } from "./shiftColumns";
+import { extendShiftSeriesTask } from "./extendShiftSeriesTask";
+import { createShiftSeries, updateFollowingShifts } from "./seriesWrites";
+import { getShiftDetail, listOpenShifts, listWeekShifts } from "./shiftQueries";
+import { cancelFutureShifts, cancelShift, createShift, openFutureShifts, updateShift } from "./shiftWrites";
 
 export const scheduleFeature: ServerFeature = {
   routes: [
-    bindRoute(scheduleRoutes.createShift, async ({ db, member, body, publishChange }) => {
-      const { id, jobId, employeeId, start, end } = body;
+    bindRoute(scheduleRoutes.listOwnShifts, ({ db, member, query }) =>
+      listWeekShifts(db, { employeeId: member.id }, query)
+    ),
+    bindRoute(scheduleRoutes.listShifts, async ({ db, member, query: { jobId, ...weekQuery } }) => {
       await getJobInScope(db, member, jobId);
-      if (employeeId) {
-        const { active } = await getEmployeeInScope(db, member, employeeId);
-        if (!active)
-          throw new HttpError(409, "membership_inactive", `employeeId ${employeeId} has active false`);
-        publishChange(ownShiftTopic, { membershipIds: [employeeId] });
-      }
-      publishChange(shiftTopic, { jobId });
-      return db
-        .insertInto("shifts")
-        .values({
-          id,
-          orgId: member.orgId,
-          jobId,
-          employeeId,
-          startAt: start,
-          endAt: end,
-          status: employeeId ? "scheduled" : "open"
-        })
-        .returning(shiftColumns)
-        .executeTakeFirstOrThrow();
-    })
+      return listWeekShifts(db, { jobId }, weekQuery);
+    }),
+    bindRoute(scheduleRoutes.listOpenShifts, (context) => listOpenShifts(context, context.query)),
+    bindRoute(scheduleRoutes.getShift, (context) => getShiftDetail(context, context.params.id)),
+    bindRoute(scheduleRoutes.createShift, (context) => createShift(context, context.body)),
+    bindRoute(scheduleRoutes.updateShift, (context) => updateShift(context, context.params.id, context.body)),
+    bindRoute(scheduleRoutes.cancelShift, (context) =>
+      cancelShift(context, context.params.id, context.body.scope)
+    ),
+    bindRoute(scheduleRoutes.createShiftSeries, async (context) => {
+      await createShiftSeries(context, [context.body]);
+      return context.body;
+    }),
+    bindRoute(scheduleRoutes.updateFollowingShifts, (context) =>
+      updateFollowingShifts(context, context.params.id, context.body)
+    )
   ],
+  tasks: [extendShiftSeriesTask],
+  listeners: {
+    staffRemoved: (context, { membershipId }) => openFutureShifts(context, membershipId),
+    jobArchived: (context, { jobId }) => cancelFutureShifts(context, jobId)
+  },
   constraintErrors: { shifts_no_overlap: { code: "shift_overlap", field: "employeeId" } }
 };

@@ -1,0 +1,76 @@
+import { addDays, getWeekday } from "../time/dates";
+import { addMilliseconds, getElapsedMs } from "../time/durations";
+import { getLocalDate, resolveInstant } from "../time/zones";
+import { maxShiftDurationMs, type SeriesPattern, type Shift } from "./schemas";
+
+export const seriesHorizonDays = 56;
+
+export type Interval = Pick<Shift, "start" | "end">;
+type LocalTimes = Pick<SeriesPattern, "startTime" | "endTime">;
+
+export interface SeriesOccurrence extends Interval {
+  seriesDate: string;
+}
+
+/** Intervals that only touch do not overlap. */
+export function hasOverlap(left: Interval, right: Interval): boolean {
+  return left.start < right.end && right.start < left.end;
+}
+
+/** `intervals` must not be empty. */
+export function getEnclosingInterval(intervals: readonly Interval[]): Interval {
+  return intervals.reduce((left, right) => ({
+    start: left.start < right.start ? left.start : right.start,
+    end: left.end > right.end ? left.end : right.end
+  }));
+}
+
+export function widenInterval({ start, end }: Interval, marginMs: number): Interval {
+  return { start: addMilliseconds(start, -marginMs), end: addMilliseconds(end, marginMs) };
+}
+
+export function sumDurationSeconds(intervals: readonly Interval[]): number {
+  return intervals.reduce((sum, { start, end }) => sum + getElapsedMs(start, end), 0) / 1000;
+}
+
+export function isOvernight({ startTime, endTime }: LocalTimes): boolean {
+  return endTime <= startTime;
+}
+
+/** The instants of a shift that starts on `date` by the wall clock of `timeZone`. */
+export function resolveShiftInterval(date: string, times: LocalTimes, timeZone: string): Interval {
+  const endDate = isOvernight(times) ? addDays(date, 1) : date;
+  const start = resolveInstant(date, times.startTime, timeZone);
+  const elapsedMs = getElapsedMs(start, resolveInstant(endDate, times.endTime, timeZone));
+  // A start in a skipped hour moves forward, possibly past the end. The shift then keeps its wall-clock length.
+  const durationMs =
+    elapsedMs > 0 ? elapsedMs : getElapsedMs(`${date}T${times.startTime}Z`, `${endDate}T${times.endTime}Z`);
+  return { start, end: addMilliseconds(start, Math.min(durationMs, maxShiftDurationMs)) };
+}
+
+/** The occurrences from `fromDate` to `toDate`, inclusive. */
+export function listSeriesOccurrences(
+  pattern: Omit<SeriesPattern, "employeeId">,
+  fromDate: string,
+  toDate: string,
+  timeZone: string
+): SeriesOccurrence[] {
+  const lastDate = pattern.endDate !== null && pattern.endDate < toDate ? pattern.endDate : toDate;
+  const occurrences: SeriesOccurrence[] = [];
+  for (let seriesDate = fromDate; seriesDate <= lastDate; seriesDate = addDays(seriesDate, 1)) {
+    if (pattern.weekdays.includes(getWeekday(seriesDate)))
+      occurrences.push({ seriesDate, ...resolveShiftInterval(seriesDate, pattern, timeZone) });
+  }
+  return occurrences;
+}
+
+/** The dates for which a new series generates shifts: 8 weeks from its start, or from today if that is later. */
+export function getInitialSeriesRange(
+  startDate: string,
+  now: string,
+  timeZone: string
+): { fromDate: string; toDate: string } {
+  const today = getLocalDate(now, timeZone);
+  const fromDate = startDate > today ? startDate : today;
+  return { fromDate, toDate: addDays(fromDate, seriesHorizonDays) };
+}
