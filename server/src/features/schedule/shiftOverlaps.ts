@@ -88,6 +88,7 @@ export async function requireNoOverlap(
     409,
     "shift_overlap",
     `employeeId ${employeeId} has a shift from ${start} to ${end}${isInScope ? ` at job "${name}"` : ""}`,
-    { employeeId: "shift_overlap" }
+    { employeeId: "shift_overlap" },
+    { start, end, timezone, ...(isInScope && { jobName: name }) }
   );
 }
