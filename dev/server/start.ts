@@ -16,6 +16,7 @@ import {
 import { ensureUpcomingShift } from "../demo/ensureUpcomingShift";
 import { seedDemoData } from "../demo/seedDemoData";
 import { inboxPagePath, serveInboxPage } from "../fakes/serveInboxPage";
+import { mapTilePathTemplate } from "../fakes/serveMapTiles";
 import { testLogins, testPassword } from "../testLogins";
 import { startLocalServer } from "./startLocalServer";
 
@@ -60,7 +61,7 @@ const server = await startLocalServer({
   databaseUrl: devDatabaseUrl,
   host: flags.lan ? "0.0.0.0" : "localhost",
   port: Number(flags["api-port"]),
-  config: { publicUrl: appUrl },
+  config: { publicUrl: appUrl, tileUrlTemplate: apiUrl + mapTilePathTemplate },
   extendApp(app, inbox) {
     app.register(cors, {
       methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],

@@ -8,6 +8,7 @@ import { createLogger } from "@crewpost/server/shared/logging/createLogger";
 import type { FastifyInstance } from "fastify";
 import { type AdjustableClock, createAdjustableClock } from "../fakes/createAdjustableClock";
 import { createRecordingPushGateway, type RecordingPushGateway } from "../fakes/createRecordingPushGateway";
+import { mapTilePathTemplate, serveMapTiles } from "../fakes/serveMapTiles";
 import { type MailInbox, startMailInbox } from "../fakes/startMailInbox";
 
 export interface LocalServerOptions {
@@ -29,7 +30,7 @@ export interface LocalServer {
   stop(): Promise<void>;
 }
 
-/** Starts the real server in this process, with a local SMTP inbox, a recording PushGateway and an adjustable clock. */
+/** Starts the real server in this process, with a local SMTP inbox and map tiles, a recording PushGateway and an adjustable clock. */
 export async function startLocalServer({
   databaseUrl,
   host = "127.0.0.1",
@@ -55,9 +56,11 @@ export async function startLocalServer({
 
   await migrateDatabase(dependencies.database, dependencies.logger);
   const app = await createServer(dependencies);
+  serveMapTiles(app);
   extendApp?.(app, inbox);
   const url = await app.listen({ host, port });
   dependencies.config.publicUrl ||= url;
+  if (config?.tileUrlTemplate === undefined) dependencies.config.tileUrlTemplate = url + mapTilePathTemplate;
 
   return {
     url,

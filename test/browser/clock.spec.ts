@@ -51,8 +51,7 @@ test("acceptance 1: an admin sets up an empty organisation, and the employee sig
   await fillFields(adminPage, {
     "Job name": "Peña Plaza",
     Address: "100 W Adams St",
-    Latitude: "41.88",
-    Longitude: "-87.63"
+    Coordinates: "41.88, -87.63"
   });
   await selectOption(adminPage, "Customer", "Meridian");
   await getButton(adminPage, "Save").click();

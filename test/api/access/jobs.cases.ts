@@ -12,5 +12,11 @@ export default [
     actor: admin,
     params: { id: job.id },
     body: job
-  }))
+  })),
+  ...[
+    jobRoutes.getArchivePreview,
+    jobRoutes.archiveJob,
+    jobRoutes.restoreJob,
+    jobRoutes.getPinSuggestion
+  ].map((route) => defineAccessCase(route, ({ admin, job }) => ({ actor: admin, params: { id: job.id } })))
 ];

@@ -1,14 +1,19 @@
 import { jobRoutes, jobTopic } from "@crewpost/core/jobs/routes";
 import type { JobFields } from "@crewpost/core/jobs/schemas";
 import lookUpTimeZone from "@photostructure/tz-lookup";
-import { getJobInScope, matchesJobScope } from "../../shared/authorization/scope";
-import { fetchPage } from "../../shared/database/fetchPage";
+import { getJobInScope, includeShiftJobs } from "../../shared/authorization/scope";
 import type { ServerFeature } from "../../shared/feature";
 import { bindRoute, type MemberContext } from "../../shared/http/bindRoute";
-import { getJob, listJobs } from "./jobQueries";
+import { findPinSuggestion } from "./findPinSuggestion";
+import { previewArchive, setJobArchived } from "./jobArchive";
+import { getJob, listJobs, listJobSummaries, listOfflineJobs } from "./jobQueries";
 
-function resolveTimeZone({ timezone, lat, lng }: JobFields): string {
-  return timezone ?? lookUpTimeZone(lat, lng);
+/** The columns whose stored value differs from the request's. */
+function deriveColumns({ timezone, lat, lng, contacts }: JobFields): {
+  timezone: string;
+  contacts: string | undefined;
+} {
+  return { timezone: timezone ?? lookUpTimeZone(lat, lng), contacts: contacts && JSON.stringify(contacts) };
 }
 
 /** A customer's scope is their account's jobs, and their sockets hold a copy of it. */
@@ -28,22 +33,16 @@ export const jobsFeature: ServerFeature = {
   routes: [
     bindRoute(jobRoutes.listJobs, ({ db, member, query }) => listJobs(db, member, query)),
 
-    bindRoute(jobRoutes.listJobOptions, ({ db, member, query }) => {
-      const jobs = db
-        .selectFrom("jobs")
-        .innerJoin("customerAccounts", "customerAccounts.id", "jobs.customerAccountId")
-        .select([
-          "jobs.id",
-          "jobs.name",
-          "jobNumber",
-          "timezone",
-          "customerAccountId",
-          "customerAccounts.name as customerName"
-        ])
-        .where(matchesJobScope(member, "jobs", "id"))
-        .where("archivedAt", "is", null);
-      return fetchPage(jobs, query, ["jobs.sortName", "jobs.id"]);
-    }),
+    bindRoute(jobRoutes.listJobOptions, ({ db, member, query }) => listJobSummaries(db, member, query)),
+
+    bindRoute(jobRoutes.listJobSummaries, ({ db, member, query }) =>
+      listJobSummaries(db, includeShiftJobs(member), query)
+    ),
+
+    bindRoute(jobRoutes.listOfflineJobs, async ({ db, member }) => ({
+      items: await listOfflineJobs(db, member),
+      nextCursor: null
+    })),
 
     bindRoute(jobRoutes.getJob, ({ db, member, params }) => getJob(db, member, params.id)),
 
@@ -51,7 +50,7 @@ export const jobsFeature: ServerFeature = {
       const { db, member, body } = context;
       await db
         .insertInto("jobs")
-        .values({ ...body, orgId: member.orgId, timezone: resolveTimeZone(body) })
+        .values({ ...body, orgId: member.orgId, ...deriveColumns(body) })
         .execute();
       await revalidateCustomerSockets(context, [body.customerAccountId]);
       context.publishChange(jobTopic, { jobId: body.id });
@@ -63,14 +62,32 @@ export const jobsFeature: ServerFeature = {
       const { id, customerAccountId } = await getJobInScope(db, member, params.id);
       await db
         .updateTable("jobs")
-        .set({ ...body, timezone: resolveTimeZone(body) })
+        .set({ ...body, ...deriveColumns(body) })
         .where("id", "=", id)
         .execute();
       if (customerAccountId !== body.customerAccountId)
         await revalidateCustomerSockets(context, [customerAccountId, body.customerAccountId]);
       context.publishChange(jobTopic, { jobId: id });
       return getJob(db, member, id);
-    })
+    }),
+
+    bindRoute(jobRoutes.getArchivePreview, (context) => previewArchive(context, context.params.id)),
+
+    bindRoute(jobRoutes.archiveJob, (context) => setJobArchived(context, context.params.id, true)),
+
+    bindRoute(jobRoutes.restoreJob, (context) => setJobArchived(context, context.params.id, false)),
+
+    bindRoute(jobRoutes.getPinSuggestion, async (context) => ({
+      suggestion: await findPinSuggestion(context, context.params.id)
+    })),
+
+    bindRoute(jobRoutes.lookUpTimeZone, async ({ body }) => ({
+      timezone: lookUpTimeZone(body.lat, body.lng)
+    })),
+
+    bindRoute(jobRoutes.getMapSettings, async ({ dependencies }) => ({
+      tileUrlTemplate: dependencies.config.tileUrlTemplate
+    }))
   ],
   constraintErrors: { jobs_job_number_key: { code: "job_number_taken", field: "jobNumber" } }
 };

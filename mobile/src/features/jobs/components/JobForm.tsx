@@ -1,28 +1,24 @@
-import { jobRoutes } from "@crewpost/core/jobs/routes";
-import { defaultGeofenceMeters, type Job, jobInputSchema } from "@crewpost/core/jobs/schemas";
+import { budgetAccess, jobRoutes } from "@crewpost/core/jobs/routes";
+import type { Job } from "@crewpost/core/jobs/schemas";
 import type { ReactNode } from "react";
-import { useApiWrite } from "../../../shared/api/useApiWrite";
+import { useAction, useApiWrite } from "../../../shared/api/useApiWrite";
 import FormField from "../../../shared/forms/FormField";
 import FormScreen from "../../../shared/forms/FormScreen";
 import TextField from "../../../shared/forms/TextField";
-import TimeZoneField from "../../../shared/forms/TimeZoneField";
-import { useFinishEditing } from "../../../shared/forms/useFinishEditing";
-import { useSchemaForm } from "../../../shared/forms/useSchemaForm";
 import { useTranslate } from "../../../shared/i18n/translation";
+import { useAppNavigation } from "../../../shared/registry/navigation";
+import { useHasAccess } from "../../../shared/session/useMembership";
+import Button from "../../../shared/ui/Button";
 import Card from "../../../shared/ui/Card";
-import { generateId } from "../../../shared/utils/generateId";
+import Notice from "../../../shared/ui/Notice";
+import { showSuccessToast } from "../../../shared/ui/toasts";
 import CustomerAccountField from "../../customers/components/CustomerAccountField";
+import ScheduledWorkEditorCard from "../../scheduledWork/components/ScheduledWorkEditorCard";
+import { useJobForm } from "../api/useJobForm";
+import ContactFields from "./ContactFields";
+import LocationFields from "./LocationFields";
 
-const blankJob = {
-  customerAccountId: "",
-  name: "",
-  jobNumber: "",
-  address: "",
-  lat: "",
-  lng: "",
-  geofenceMeters: defaultGeofenceMeters,
-  timezone: null
-};
+const amountNames = ["budgetAmount", "actualCost", "billedAmount"] as const;
 
 interface JobFormProps {
   /** Undefined creates a job. */
@@ -31,19 +27,27 @@ interface JobFormProps {
 
 export default function JobForm({ job }: JobFormProps): ReactNode {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const sendWrite = useApiWrite();
-  const finishEditing = useFinishEditing();
-  const form = useSchemaForm({
-    schema: jobInputSchema,
-    defaultValues: job ?? { ...blankJob, id: generateId() },
-    async onSubmit(body) {
-      if (job) await sendWrite(jobRoutes.updateJob, { params: { id: job.id }, body });
-      else await sendWrite(jobRoutes.createJob, { body });
-      finishEditing();
-    }
+  const canViewBudget = useHasAccess(budgetAccess);
+  const form = useJobForm(job);
+  const restoreJob = useAction(async (id: string) => {
+    await sendWrite(jobRoutes.restoreJob, { params: { id } });
+    showSuccessToast(t("jobs.archive.restored"));
   });
   return (
     <FormScreen form={form} title={t(job ? "jobs.editor.edit" : "jobs.editor.add")} subtitle={job?.name}>
+      {!!job?.archivedAt && (
+        <Notice tone="warning" icon="archive" text={t("jobs.archive.notice")}>
+          <Button
+            size="small"
+            variant="plain"
+            label={t("jobs.archive.restore")}
+            isLoading={restoreJob.isRunning}
+            onPress={() => restoreJob.run(job.id)}
+          />
+        </Notice>
+      )}
       <Card title={t("jobs.editor.site")}>
         <FormField form={form} name="name" component={TextField} kind="name" label={t("jobs.editor.name")} />
         <FormField
@@ -68,37 +72,43 @@ export default function JobForm({ job }: JobFormProps): ReactNode {
           label={t("jobs.editor.address")}
         />
       </Card>
-      <Card title={t("jobs.editor.location")}>
+      <LocationFields form={form} job={job} />
+      <Card title={t("jobs.accessNotes.title")}>
         <FormField
           form={form}
-          name="lat"
+          name="accessNotes"
           component={TextField}
-          kind="signedDecimal"
-          label={t("jobs.editor.lat")}
-        />
-        <FormField
-          form={form}
-          name="lng"
-          component={TextField}
-          kind="signedDecimal"
-          label={t("jobs.editor.lng")}
-        />
-        <FormField
-          form={form}
-          name="geofenceMeters"
-          component={TextField}
-          kind="integer"
-          label={t("jobs.editor.geofence")}
-          hint={t("jobs.editor.geofenceHint")}
-        />
-        <FormField
-          form={form}
-          name="timezone"
-          component={TimeZoneField}
-          label={t("jobs.editor.timeZone")}
-          placeholder={t("jobs.editor.timeZoneAutomatic")}
+          kind="multiline"
+          isOptional
+          label={t("jobs.accessNotes.label")}
+          hint={t("jobs.accessNotes.hint")}
         />
       </Card>
+      <ContactFields form={form} />
+      {canViewBudget && (
+        <Card title={t("jobs.budget.title")}>
+          {amountNames.map((name) => (
+            <FormField
+              key={name}
+              form={form}
+              name={name}
+              component={TextField}
+              kind="decimal"
+              placeholder="0.00"
+              label={t(`jobs.budget.${name}`)}
+            />
+          ))}
+        </Card>
+      )}
+      {job ? <ScheduledWorkEditorCard job={job} /> : <Notice text={t("jobs.editor.afterSaving")} />}
+      {job?.archivedAt === null && (
+        <Button
+          variant="dangerSoft"
+          icon="archive"
+          label={t("jobs.archive.action")}
+          onPress={() => navigation.navigate("JobArchive", { jobId: job.id })}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -8,7 +8,7 @@ import JobForm from "../components/JobForm";
 
 export default function JobEditorScreen(): ReactNode {
   const t = useTranslate();
-  const { id } = useScreenParams<"JobEditor">();
+  const { jobId: id } = useScreenParams<"JobEditor">();
   const query = useApiQuery(jobRoutes.getJob, id ? { params: { id } } : null, { requiresFreshData: true });
   if (!id) return <JobForm job={undefined} />;
   return (
