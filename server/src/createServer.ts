@@ -55,6 +55,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
         [serverTimeHeader]: clock.getInstant(),
         "x-request-id": request.id
       });
+      // A kept-alive connection would delay shutdown after its last request has finished.
+      if (!app.server.listening) reply.header("connection", "close");
       done();
     });
     registerRoutes(api, allRoutes, serverFeatures, dependencies);

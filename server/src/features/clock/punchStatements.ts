@@ -11,7 +11,8 @@ interface PunchSnapshot extends Pick<PunchContext, "jobs" | "shifts" | "punches"
   isReplay: boolean;
 }
 
-// The punches start at the last accepted "in" more than 27 hours back: the longest shift plus the early clock-in window.
+// The punches start at the preceding accepted "in". One at the same job is preferred if it can belong to the same shift,
+// which is within 27 hours: the longest shift plus the early clock-in window.
 const selectSnapshotSql = `
   select
     coalesce((select version from punch_versions where employee_id = $2), 0) as version,
@@ -30,7 +31,9 @@ const selectSnapshotSql = `
       from punches
       where employee_id = $2 and status in ('accepted', 'conflict') and at >= coalesce(
         (select max(at) from punches
-          where employee_id = $2 and status = 'accepted' and type = 'in' and at < $6::timestamptz - interval '27 hours'),
+          where employee_id = $2 and status = 'accepted' and type = 'in' and at < $6
+            and job_id = $4 and at > $6::timestamptz - interval '27 hours'),
+        (select max(at) from punches where employee_id = $2 and status = 'accepted' and type = 'in' and at < $6),
         '-infinity')) as punches`;
 
 export async function readPunchSnapshot(
