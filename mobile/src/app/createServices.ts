@@ -2,6 +2,7 @@ import { HttpError } from "@crewpost/core/api/errors";
 import { getRouteId } from "@crewpost/core/api/route";
 import { membershipRoutes } from "@crewpost/core/memberships/routes";
 import { allRoutes } from "@crewpost/core/routes";
+import { dayMs } from "@crewpost/core/time/durations";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClient } from "@tanstack/react-query";
 import type { AxiosAdapter } from "axios";
@@ -10,9 +11,15 @@ import { NetworkError } from "../shared/api/errors";
 import { buildQueryKey, refetchAfterWrite, refetchQueries, routesById } from "../shared/api/queryKeys";
 import { createDeviceClock } from "../shared/device/createDeviceClock";
 import type { LocationSource } from "../shared/device/readLocation";
+import { createFileStore } from "../shared/files/createFileStore";
+import { createUploadQueue } from "../shared/files/createUploadQueue";
+import { clearFileStore, type FileStores } from "../shared/files/fileStore";
+import { createUploadWrite, isUpload } from "../shared/files/uploadWrite";
+import { imageQueryKey } from "../shared/files/useImageUri";
 import { restoreLanguage } from "../shared/i18n/languagePreference";
 import { commitWriteToCache } from "../shared/offline/commitWriteToCache";
 import { createConnectionMonitor } from "../shared/offline/createConnectionMonitor";
+import { createDraftStore } from "../shared/offline/createDraftStore";
 import { createPersistentCache } from "../shared/offline/createPersistentCache";
 import { createWriteQueue } from "../shared/offline/createWriteQueue";
 import type { FeatureRegistry } from "../shared/registry/appFeature";
@@ -28,6 +35,8 @@ export interface AppDependencies {
   /** Defaults to the platform's HTTP stack. */
   httpAdapter?: AxiosAdapter;
 }
+
+const recentFileRetentionMs = 14 * dayMs;
 
 function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
@@ -51,11 +60,18 @@ export function createServices(
   const queryClient = createQueryClient();
   const connection = createConnectionMonitor(apiUrl);
   const clock = createDeviceClock(AsyncStorage);
+  const fileStores: FileStores = {
+    unsent: createFileStore("unsent-files", "document"),
+    pinned: createFileStore("pinned-files", "document"),
+    recent: createFileStore("recent-files", "cache")
+  };
   const session: Session = createSession(AsyncStorage, () => {
     queue.setSender(null);
     queryClient.clear();
     return Promise.all([
       cache.clearEntries(),
+      clearFileStore(fileStores.pinned),
+      clearFileStore(fileStores.recent),
       ...registry.signOutHandlers.map((handleSignOut) => handleSignOut())
     ]);
   });
@@ -99,16 +115,26 @@ export function createServices(
   const queue = createWriteQueue({
     storage: durableStorage,
     apiClient,
-    definitions: registry.queuedWrites,
+    definitions: [...registry.queuedWrites, createUploadWrite(fileStores.unsent)],
     onRefused: showErrorToast,
     async onSettled(write, error) {
       const route = routesById.get(write.routeId);
-      if (!route || write.userId !== getUserId()) return;
+      if (!route || isUpload(write) || write.userId !== getUserId()) return;
       if (error) showErrorToast(error);
       else await commitWriteToCache(queryClient, registry.queueReducers, write).catch(console.error);
       await cache.waitForWrites();
+      await uploadQueue.releaseFiles(write).catch(console.error);
+      // A released file has a new URI.
+      for (const id of write.dependsOn)
+        void queryClient.invalidateQueries({ queryKey: [...imageQueryKey, id] });
       void refetchAfterWrite(queryClient, route);
     }
+  });
+  const drafts = createDraftStore(durableStorage);
+  const uploadQueue = createUploadQueue({
+    queue,
+    fileStores,
+    getDrafts: () => drafts.store.getState().drafts
   });
 
   return {
@@ -117,6 +143,9 @@ export function createServices(
     queryClient,
     session,
     queue,
+    uploadQueue,
+    fileStores,
+    drafts,
     connection,
     clock,
     locationSource,
@@ -126,9 +155,12 @@ export function createServices(
       await Promise.all([
         session.restoreSession().then(cache.restoreEntries),
         queue.restoreWrites(),
+        drafts.restoreDrafts(),
         clock.restoreOffset(),
         restoreLanguage()
       ]);
+      uploadQueue.deleteAbandonedFiles().catch(console.error);
+      clearFileStore(fileStores.recent, Date.now() - recentFileRetentionMs).catch(console.error);
     },
     synchronizeData() {
       queue.flushWrites();

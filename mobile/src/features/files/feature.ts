@@ -1,3 +1,18 @@
+import { allowMembers } from "@crewpost/core/api/access";
+import { CameraRecovery } from "../../shared/files/cameraRecovery";
+import { en } from "../../shared/files/i18n/en";
+import { es } from "../../shared/files/i18n/es";
+import { deleteTemporaryFiles } from "../../shared/files/temporaryFiles";
 import type { AppFeature } from "../../shared/registry/appFeature";
 
-export const filesFeature: AppFeature = {};
+declare module "../../shared/i18n/translation" {
+  interface Catalogues {
+    files: typeof en;
+  }
+}
+
+export const filesFeature: AppFeature = {
+  translations: { files: { en, es } },
+  backgroundTasks: [{ access: allowMembers(), component: CameraRecovery }],
+  signOutHandlers: [deleteTemporaryFiles]
+};

@@ -3,6 +3,7 @@ import type { AppFeature } from "../../shared/registry/appFeature";
 import type { ScreenDefinition } from "../../shared/registry/navigation";
 import { defineSection } from "../../shared/registry/sections";
 import ConnectionBanner from "./components/ConnectionBanner";
+import DraftFailureBanner from "./components/DraftFailureBanner";
 import UnsentLink from "./components/UnsentLink";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
@@ -32,6 +33,7 @@ export const syncFeature: AppFeature = {
   screens: [unsentScreen],
   sections: [
     defineSection("banner", { order: 0, access: allowMembers(), component: ConnectionBanner }),
+    defineSection("banner", { order: 1, access: allowMembers(), component: DraftFailureBanner }),
     defineSection("me", { order: 0, access: allowMembers(), component: UnsentLink })
   ]
 };

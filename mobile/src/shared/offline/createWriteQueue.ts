@@ -168,6 +168,7 @@ export function createWriteQueue({
         .catch(() => scheduleRetry(write.id))
         .finally(() => {
           busyLanes.delete(lane);
+          if (lane === "files") store.setState({ upload: null });
           startIdleLanes();
         });
     }

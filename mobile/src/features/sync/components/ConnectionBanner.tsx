@@ -8,6 +8,7 @@ import { useAppNavigation } from "../../../shared/registry/navigation";
 import { useServices } from "../../../shared/services";
 import Button from "../../../shared/ui/Button";
 import Notice from "../../../shared/ui/Notice";
+import { useRefusedCount } from "../api/useRefusedCount";
 
 export default function ConnectionBanner(): ReactNode {
   const t = useTranslate();
@@ -17,7 +18,7 @@ export default function ConnectionBanner(): ReactNode {
   const hasNetwork = useStore(connection.store, (state) => state.hasNetwork);
   const isApiReachable = useStore(connection.store, (state) => state.isApiReachable);
   const retry = useAction(synchronizeData);
-  const refusedCount = useOwnWrites(({ refusal }) => refusal !== undefined).length;
+  const refusedCount = useRefusedCount();
   const waitingCount = useOwnWrites().length - refusedCount;
   const connectionText = t(hasNetwork ? "sync.unreachable" : "sync.offline");
 

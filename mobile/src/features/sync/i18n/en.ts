@@ -15,6 +15,12 @@ export const en = {
   notAccepted: "Not accepted",
   membershipEnded:
     "This cannot be sent because you no longer have access to that organisation. Show it to your employer.",
+  dropPhoto: {
+    action: "Send without this photo",
+    title: "Send without this photo?",
+    message: "Everything else is kept. If it was already signed, it has to be signed again.",
+    confirm: "Remove photo and send"
+  },
   discard: {
     action: "Discard",
     title: "Discard this item?",

@@ -17,6 +17,12 @@ export const es: typeof en = {
   notAccepted: "No aceptado",
   membershipEnded:
     "No se puede enviar porque ya no tienes acceso a esa organización. Muéstraselo a tu empleador.",
+  dropPhoto: {
+    action: "Enviar sin esta foto",
+    title: "¿Enviar sin esta foto?",
+    message: "Todo lo demás se conserva. Si ya estaba firmado, habrá que firmarlo de nuevo.",
+    confirm: "Quitar la foto y enviar"
+  },
   discard: {
     action: "Descartar",
     title: "¿Descartar este registro?",

@@ -1,0 +1,5 @@
+import { toByteArray } from "base64-js";
+
+export function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
+  return toByteArray(base64) as Uint8Array<ArrayBuffer>;
+}

@@ -1,0 +1,5 @@
+export interface PdfViewProps {
+  content: Uint8Array;
+  /** The document is damaged or needs a password. */
+  onError(): void;
+}
