@@ -14,7 +14,7 @@ export interface ShiftBlock {
   jobId: string;
   start: string;
   end: string;
-  shiftIds: string[];
+  shiftIds: [string, ...string[]];
 }
 
 function sortByStart<S extends ShiftInterval>(shifts: readonly S[]): S[] {

@@ -26,7 +26,7 @@ export default function WeekPicker({ weekStart, onChange }: WeekPickerProps): Re
     <View className={`flex-row items-center gap-2 p-2 ${cardClass}`} style={cardShadow}>
       <IconButton
         icon="chevron-left"
-        label={t("people.weeks.previous")}
+        label={t("common.weeks.previous")}
         onPress={() => onChange(addDays(weekStart, -7))}
       />
       <Pressable
@@ -39,12 +39,12 @@ export default function WeekPicker({ weekStart, onChange }: WeekPickerProps): Re
           {`${formatDate(weekStart, "short")} – ${formatDate(lastDate, isInCurrentYear ? "short" : "year")}`}
         </Text>
         <Text variant="caption" color={isCurrent ? "muted" : "accent-strong"} className="text-center">
-          {t(isCurrent ? "people.weeks.current" : "people.weeks.returnToCurrent")}
+          {t(isCurrent ? "common.weeks.current" : "common.weeks.returnToCurrent")}
         </Text>
       </Pressable>
       <IconButton
         icon="chevron-right"
-        label={t("people.weeks.next")}
+        label={t("common.weeks.next")}
         onPress={() => onChange(addDays(weekStart, 7))}
       />
     </View>

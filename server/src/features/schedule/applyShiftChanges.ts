@@ -1,5 +1,7 @@
 import { createNotFoundError, HttpError } from "@crewpost/core/api/errors";
 import { ownShiftTopic, shiftTopic } from "@crewpost/core/schedule/routes";
+import type { Shift } from "@crewpost/core/schedule/schemas";
+import { isWithinShiftScope } from "@crewpost/core/schedule/shiftMatching";
 import { matchesJobScope, matchesPeopleScope } from "../../shared/authorization/scope";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
@@ -57,6 +59,22 @@ export async function joinSchedulableJobs<Item extends { jobId: string }>(
   });
 }
 
+/** A nearby shift puts its job in the employee's scope, and their sockets hold a copy of that scope. */
+async function revalidateEmployeeSockets(
+  { db, now, revalidateSockets }: MemberContext,
+  shifts: readonly Shift[]
+): Promise<void> {
+  const employeeIds = shifts.flatMap((shift) =>
+    shift.employeeId && isWithinShiftScope(shift, now) ? shift.employeeId : []
+  );
+  const employees = await db
+    .selectFrom("memberships")
+    .select("userId")
+    .where(isAnyOf("id", employeeIds))
+    .execute();
+  employees.forEach(revalidateSockets);
+}
+
 function isEffective({ previous, current }: ShiftChange): boolean {
   return (["employeeId", "start", "end", "status"] as const).some((key) => previous?.[key] !== current[key]);
 }
@@ -90,6 +108,7 @@ export async function applyShiftChanges(
   await rematchStoredPunches(context, versions);
   if (edits.length > 0) await context.emitEvent("shiftsChanged", { changes: edits });
   await notifyShiftChanges(context, changes);
+  await revalidateEmployeeSockets(context, versions);
   for (const jobId of new Set(requestedChanges.map(({ current }) => current.jobId)))
     publishChange(shiftTopic, { jobId });
   publishChange(ownShiftTopic, {

@@ -11,7 +11,6 @@ import type { Db } from "../../shared/database/database";
 import type { ShiftSeries } from "../../shared/database/schema.generated";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { applyShiftChanges, joinSchedulableJobs, requireAssignableEmployees } from "./applyShiftChanges";
-import { findShiftOverlaps } from "./shiftOverlaps";
 import {
   buildCancellation,
   buildEdit,
@@ -64,19 +63,6 @@ async function planSeries(
       shifts: buildSeriesShifts(input, listSeriesOccurrences(input, fromDate, toDate, timezone), now)
     };
   });
-}
-
-/** The ids of the inputs that would double-book their employee, with a stored shift or with an earlier input. */
-export async function findSeriesOverlaps(
-  context: MemberContext,
-  inputs: readonly ShiftSeriesInput[]
-): Promise<Set<string>> {
-  const plans = await planSeries(context, inputs);
-  const overlaps = await findShiftOverlaps(
-    context.db,
-    plans.flatMap(({ shifts }) => shifts)
-  );
-  return new Set(overlaps.flatMap(({ shift }) => shift.seriesId ?? []));
 }
 
 /** Creates weekly series with their first 8 weeks of shifts. Each employee gets one notification. */
