@@ -18,7 +18,14 @@ async function storePunch(context: PunchRequest): Promise<Punch> {
   const requestHash = hashRequest(context);
 
   for (let attemptCount = 0; attemptCount < maxAttemptCount; attemptCount++) {
-    const snapshot = await readPunchSnapshot(pool, member, body, now);
+    const snapshot = await readPunchSnapshot(pool, {
+      orgId: member.orgId,
+      employeeId: member.id,
+      punchId: body.id,
+      jobId: body.jobId,
+      inPunchId: body.inPunchId,
+      punchAt: body.at < now ? body.at : now
+    });
     if (snapshot.isReplay) {
       const storedPunch = await db
         .selectFrom("punches")

@@ -1,4 +1,4 @@
-import { type LevelWithSilent, type Logger, pino } from "pino";
+import { destination, type LevelWithSilent, type Logger, pino } from "pino";
 
 /** Keeps only these fields, because a PostgreSQL error's `detail` quotes row values such as coordinates. */
 function serializeError(error: Error & { code?: string }): object {
@@ -6,5 +6,5 @@ function serializeError(error: Error & { code?: string }): object {
 }
 
 export function createLogger(level: LevelWithSilent): Logger {
-  return pino({ level, serializers: { err: serializeError } });
+  return pino({ level, serializers: { err: serializeError } }, destination({ sync: false }));
 }
