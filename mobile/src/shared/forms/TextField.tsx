@@ -33,6 +33,8 @@ interface TextFieldProps
   extends FieldProps<string>, Pick<TextInputProps, "placeholder" | "autoFocus" | "onSubmitEditing"> {
   /** Selects the keyboard and autofill. */
   kind?: keyof typeof inputPropsByKind;
+  /** Gives a multiline field room for long text. */
+  isTall?: boolean;
   inputRef?: Ref<TextInput>;
 }
 
@@ -44,6 +46,7 @@ export default function TextField({
   value,
   onChange,
   kind = "text",
+  isTall,
   inputRef,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -65,7 +68,7 @@ export default function TextField({
           onBlur={() => setIsFocused(false)}
           secureTextEntry={isPassword && !isRevealed}
           placeholderTextColor={colors.muted}
-          className={`${getControlClass(!!error, isFocused)} py-3 font-regular text-[16px] text-main web:outline-accent ${kind === "multiline" ? "h-28" : ""} ${isPassword ? "pr-14" : ""}`}
+          className={`${getControlClass(!!error, isFocused)} py-3 font-regular text-[16px] text-main web:outline-accent ${kind === "multiline" ? (isTall ? "h-52" : "h-28") : ""} ${isPassword ? "pr-14" : ""}`}
         />
         {isPassword && (
           <View className="absolute right-1">
