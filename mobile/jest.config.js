@@ -5,6 +5,7 @@ const esmPackages = [
   "@expo",
   "@react-navigation",
   "@gorhom",
+  "@iconify-icons",
   "@noble",
   "@shopify",
   "nativewind",
