@@ -1,7 +1,7 @@
 import { addDays, getWeekday } from "../time/dates";
 import { addMilliseconds, getElapsedMs } from "../time/durations";
 import { getLocalDate, resolveInstant } from "../time/zones";
-import { maxShiftDurationMs, type SeriesPattern, type Shift } from "./schemas";
+import { maxShiftDurationMs, type SeriesPattern, type Shift, type ShiftSummary } from "./schemas";
 
 export const seriesHorizonDays = 56;
 
@@ -31,6 +31,17 @@ export function widenInterval({ start, end }: Interval, marginMs: number): Inter
 
 export function sumDurationSeconds(intervals: readonly Interval[]): number {
   return intervals.reduce((sum, { start, end }) => sum + getElapsedMs(start, end), 0) / 1000;
+}
+
+/** The seven days from `weekStart`, each with the shifts that start on it in their job's zone. */
+export function groupShiftsByDay(
+  shifts: readonly ShiftSummary[],
+  weekStart: string
+): { date: string; shifts: ShiftSummary[] }[] {
+  return Array.from({ length: 7 }, (_value, index) => {
+    const date = addDays(weekStart, index);
+    return { date, shifts: shifts.filter(({ start, timezone }) => getLocalDate(start, timezone) === date) };
+  });
 }
 
 export function isOvernight({ startTime, endTime }: LocalTimes): boolean {

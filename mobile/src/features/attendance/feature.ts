@@ -1,3 +1,38 @@
+import { attendanceRoutes } from "@crewpost/core/attendance/routes";
+import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
+import { defineSection } from "../../shared/registry/sections";
+import AttendanceSummary from "./components/AttendanceSummary";
+import NoShowAlert from "./components/NoShowAlert";
+import { en } from "./i18n/en";
+import { es } from "./i18n/es";
 
-export const attendanceFeature: AppFeature = {};
+declare module "../../shared/i18n/translation" {
+  interface Catalogues {
+    attendance: typeof en;
+  }
+}
+
+declare module "../../shared/registry/navigation" {
+  interface ScreenParams {
+    Attendance: undefined;
+  }
+}
+
+const { access } = attendanceRoutes.listAttendance;
+
+export const attendanceFeature: AppFeature = {
+  translations: { attendance: { en, es } },
+  screens: [
+    {
+      name: "Attendance",
+      path: "attendance",
+      access,
+      component: lazy(() => import("./screens/AttendanceScreen"))
+    }
+  ],
+  sections: [
+    defineSection("todayAlerts", { order: 10, access, component: NoShowAlert }),
+    defineSection("people", { order: 10, access, component: AttendanceSummary })
+  ]
+};

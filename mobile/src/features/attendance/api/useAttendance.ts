@@ -1,0 +1,33 @@
+import { advanceAttendance, isUnattended } from "@crewpost/core/attendance/liveAttendance";
+import { attendanceRoutes } from "@crewpost/core/attendance/routes";
+import type { AttendanceRecord, JobAttendance } from "@crewpost/core/attendance/schemas";
+import { type ApiQuery, usePagedList } from "../../../shared/api/useApiQuery";
+import { useNow } from "../../../shared/device/useNow";
+
+export interface LiveAttendance {
+  query: ApiQuery<unknown> & { loadNextPage(): void };
+  now: string;
+  jobs: JobAttendance[];
+  /** The shifts in progress that nobody is on. */
+  unattended: { job: JobAttendance; record: AttendanceRecord }[];
+  /** People clocked in or on a break; null until every job is loaded. */
+  presentCount: number | null;
+}
+
+/** Attendance at one job, or at all in scope. The socket refetches it, and the device's clock advances it in between. */
+export function useAttendance(jobId?: string): LiveAttendance {
+  const query = usePagedList(attendanceRoutes.listAttendance, { query: { jobId } });
+  const now = useNow();
+  const jobs = advanceAttendance(query.data?.items ?? [], now);
+  const rows = jobs.flatMap((job) => job.records.map((record) => ({ job, record })));
+  const presentRows = rows.filter(
+    ({ record: { status } }) => status === "clocked_in" || status === "on_break"
+  );
+  return {
+    query,
+    now,
+    jobs,
+    unattended: rows.filter(({ record }) => isUnattended(record, now)),
+    presentCount: query.data?.nextCursor === null ? presentRows.length : null
+  };
+}

@@ -1,0 +1,30 @@
+import type { en } from "./en";
+
+export const es: typeof en = {
+  title: "Asistencia",
+  subtitle: "Quién está trabajando y quién falta",
+  todayTitle: "Asistencia de hoy",
+  allJobs: "Todos los sitios",
+  missingCount_one: "Falta {{count}}",
+  missingCount_other: "Faltan {{count}}",
+  presentCount: "{{count}} trabajando",
+  seeAllMissing: "Ver a todos los que faltan",
+  empty: "Nadie está trabajando ahora",
+  emptyHint: "Los turnos y las marcaciones aparecen aquí desde 12 horas antes hasta 12 horas después.",
+  unscheduled: "Sin turno",
+  clockedInAt: "Entrada {{time}}",
+  clockedOutAt: "Salida {{time}}",
+  arrivedLate: "Llegó tarde",
+  call: "Llamar a {{name}}, {{phone}}",
+  statuses: {
+    absent: "Sin marcación recibida",
+    uncovered: "Sin cubrir",
+    late: "Con retraso",
+    missing_out: "Sin salida recibida",
+    open: "Falta asignarlo",
+    clocked_in: "Trabajando",
+    on_break: "En descanso",
+    scheduled: "Programado",
+    clocked_out: "Ya salió"
+  }
+};
