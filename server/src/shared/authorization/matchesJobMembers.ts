@@ -1,10 +1,10 @@
-import { type RawBuilder, sql } from "kysely";
+import { type Expression, type RawBuilder, sql } from "kysely";
 
 /**
  * A `where` condition on `memberships`: the staff assigned to one of `jobIds`, and the customers who have one in scope.
  * A customer without assignments has every job of their account.
  */
-export function matchesJobMembers(jobIds: readonly string[]): RawBuilder<boolean> {
+export function matchesJobMembers(jobIds: readonly string[] | Expression<string[]>): RawBuilder<boolean> {
   return sql`memberships.id in (
     select assignee.id from jobs
     join membership_jobs on membership_jobs.job_id = jobs.id
