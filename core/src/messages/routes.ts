@@ -4,13 +4,7 @@ import { createPageSchema, pageQuerySchema } from "../api/list";
 import { defineRoute, emptyResponseSchema, type Topic } from "../api/route";
 import { membershipTopic } from "../memberships/routes";
 import { instantSchema, queryFlagSchema } from "../values/fields";
-import {
-  inboxMessageSchema,
-  messageContactSchema,
-  messageInputSchema,
-  messageTargetSchema,
-  sentMessageSchema
-} from "./schemas";
+import { inboxMessageSchema, messageContactSchema, messageInputSchema, sentMessageSchema } from "./schemas";
 
 const senderAccess = allowStaff("messages.send");
 
@@ -38,7 +32,7 @@ export const messageRoutes = {
     path: "/messages/recipient-count",
     summary: "Counts the people whom a target would reach, without sending",
     access: senderAccess,
-    body: messageTargetSchema,
+    body: messageInputSchema.pick({ target: true }),
     response: z.object({ recipientCount: z.number(), customerCount: z.number() })
   }),
   sendMessage: defineRoute({

@@ -7,7 +7,7 @@ import { createTextSchema, idSchema, instantSchema } from "../values/fields";
  * Roles without jobs cover the sender's whole scope. Jobs without roles cover employees and supervisors,
  * so a customer is never included by default.
  */
-export const messageTargetSchema = z.object({
+const messageTargetSchema = z.object({
   jobIds: z.array(idSchema).max(5000).default([]),
   roles: z.array(z.enum(roles)).max(roles.length).default([]),
   membershipIds: z.array(idSchema).max(5000).default([])

@@ -12,18 +12,16 @@ async function sendJobMessage({ supervisor, job }) {
 }
 
 export default [
-  ...[({ job }) => ({ jobIds: [job.id] }), ({ customer }) => ({ membershipIds: [customer.id] })].flatMap(
-    (getTarget) => [
-      defineAccessCase(messageRoutes.countMessageRecipients, (fixture) => ({
-        actor: fixture.supervisor,
-        body: getTarget(fixture)
-      })),
-      defineAccessCase(messageRoutes.sendMessage, (fixture) => ({
-        actor: fixture.supervisor,
-        body: buildMessage(getTarget(fixture))
-      }))
-    ]
-  ),
+  ...[messageRoutes.countMessageRecipients, messageRoutes.sendMessage].flatMap((route) => [
+    defineAccessCase(route, ({ supervisor, job }) => ({
+      actor: supervisor,
+      body: buildMessage({ jobIds: [job.id] })
+    })),
+    defineAccessCase(route, ({ supervisor, customer }) => ({
+      actor: supervisor,
+      body: buildMessage({ membershipIds: [customer.id] })
+    }))
+  ]),
   ...[messageRoutes.getSentMessage, messageRoutes.listMessageRecipients].map((route) =>
     defineAccessCase(route, async (fixture) => ({
       actor: fixture.supervisor,

@@ -30,7 +30,7 @@ export const senderHandlers = [
   }),
 
   bindRoute(messageRoutes.countMessageRecipients, async ({ db, member, body }) => {
-    const recipients = await resolveRecipients(db, member, body);
+    const recipients = await resolveRecipients(db, member, body.target);
     return {
       recipientCount: recipients.length,
       customerCount: recipients.filter(({ role }) => role === "customer").length

@@ -16,7 +16,7 @@ export default function RecipientCountNotice({ target }: RecipientCountNoticePro
   const hasTarget = Object.values(target).some((values) => values.length > 0);
   const { data, error } = useApiQuery(
     messageRoutes.countMessageRecipients,
-    hasTarget ? { body: target } : null
+    hasTarget ? { body: { target } } : null
   );
   if (error) return <Notice tone="warning" text={describeError(error)} />;
   if (!data)
