@@ -32,3 +32,7 @@ export function serializeCanonically(value: unknown): string {
       : member
   );
 }
+
+export function convertToSnakeCase(camelCaseName: string): string {
+  return camelCaseName.replace(/[A-Z]/g, "_$&").toLowerCase();
+}

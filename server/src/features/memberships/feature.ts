@@ -7,20 +7,14 @@ import { fetchPage } from "../../shared/database/fetchPage";
 import type { ServerFeature } from "../../shared/feature";
 import { bindRoute, type MemberContext } from "../../shared/http/bindRoute";
 import { inviteMembers, sendInvitationTask } from "./invitations";
+import { buildAccessAuditEvent, isActiveStaff } from "./membershipAccess";
 import { getMembership, listMemberships, listOwnMemberships } from "./membershipQueries";
-import { insertMembership, requireRemainingAdmin, updateMembershipFields } from "./membershipWrites";
-
-function isActiveStaff({ active, role }: Membership): boolean {
-  return active && role !== "customer";
-}
+import { insertMemberships, requireRemainingAdmin, updateMemberships } from "./membershipWrites";
 
 /** Audits a membership's new access, announces the change and returns the membership. */
 async function announceMembership(context: MemberContext, id: string, action: string): Promise<Membership> {
   const membership = await getMembership(context.db, context.member.orgId, id);
-  const { role, grants, jobIds, customerAccountId, active } = membership;
-  await recordAuditEvents(context, [
-    { action, subjectId: id, details: { role, grants, jobIds, customerAccountId, active } }
-  ]);
+  await recordAuditEvents(context, [buildAccessAuditEvent(action, membership)]);
   context.publishChange(membershipTopic);
   context.revalidateSockets({ userId: membership.userId });
   return membership;
@@ -67,7 +61,7 @@ export const membershipsFeature: ServerFeature = {
 
     bindRoute(membershipRoutes.createMembership, async (context) => {
       const { db, member, body, now } = context;
-      await insertMembership(db, member.orgId, body);
+      await insertMemberships(db, member.orgId, [body]);
       await inviteMembers(db, [body.id], now);
       return announceMembership(context, body.id, "membership.created");
     }),
@@ -75,7 +69,7 @@ export const membershipsFeature: ServerFeature = {
     bindRoute(membershipRoutes.updateMembership, (context) => {
       const { db, member, params, body } = context;
       return changeMembership(context, params.id, () =>
-        updateMembershipFields(db, member.orgId, params.id, body)
+        updateMemberships(db, member.orgId, [{ ...body, id: params.id }])
       );
     }),
 

@@ -1,18 +1,24 @@
 import { listAssignableGrants } from "@crewpost/core/api/access";
 import { createFieldError, HttpError } from "@crewpost/core/api/errors";
 import type { MembershipFields, MembershipInput } from "@crewpost/core/memberships/schemas";
+import { sql } from "kysely";
+import { insertRows, updateRows } from "../../shared/database/bulkWrites";
 import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
 
+type MembershipUpdate = MembershipFields & { id: string };
+
 function buildMembershipColumns({
+  id,
   name,
   role,
   grants,
   customerAccountId,
   employeeNumber,
   phone
-}: MembershipFields): Omit<MembershipFields, "jobIds"> {
+}: MembershipUpdate): Omit<MembershipUpdate, "jobIds"> {
   return {
+    id,
     name,
     role,
     employeeNumber,
@@ -22,77 +28,85 @@ function buildMembershipColumns({
   };
 }
 
-async function replaceJobAssignments(
-  db: Db,
-  orgId: string,
-  membershipId: string,
-  fields: MembershipFields
-): Promise<void> {
-  await db.deleteFrom("membershipJobs").where("membershipId", "=", membershipId).execute();
-  if (fields.jobIds.length === 0) return;
-  await db
-    .insertInto("membershipJobs")
-    .values([...new Set(fields.jobIds)].map((jobId) => ({ orgId, membershipId, jobId })))
-    .execute();
-  if (fields.role !== "customer") return;
-  const foreignJob = await db
+async function requireCustomersOwnJobs(db: Db, memberships: readonly MembershipUpdate[]): Promise<void> {
+  const customers = memberships.filter(({ role, jobIds }) => role === "customer" && jobIds.length > 0);
+  if (customers.length === 0) return;
+  const jobs = await db
     .selectFrom("jobs")
-    .select("id")
-    .where(isAnyOf("id", fields.jobIds))
-    .where("customerAccountId", "<>", fields.customerAccountId)
-    .executeTakeFirst();
-  if (foreignJob) {
+    .select(["id", "customerAccountId"])
+    .where(isAnyOf("id", [...new Set(customers.flatMap(({ jobIds }) => jobIds))]))
+    .execute();
+  const accountIdsByJobId = new Map(jobs.map((job) => [job.id, job.customerAccountId]));
+  for (const { jobIds, customerAccountId } of customers) {
+    const foreignJobId = jobIds.find((jobId) => accountIdsByJobId.get(jobId) !== customerAccountId);
+    if (!foreignJobId) continue;
     throw createFieldError(
       "jobIds",
       "job_of_other_customer",
-      `job ${foreignJob.id} does not belong to customerAccountId ${fields.customerAccountId}`
+      `job ${foreignJobId} does not belong to customerAccountId ${customerAccountId}`
     );
   }
 }
 
-/** Creates the user too if `input.email` has no account. An existing user's details are left unchanged. */
-export async function insertMembership(
+async function insertJobAssignments(
   db: Db,
   orgId: string,
-  input: MembershipInput
-): Promise<{ userId: string }> {
-  const { id, email, name } = input;
-  await db
-    .insertInto("users")
-    .values({ email, name })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  const { userId } = await db
-    .selectFrom("users")
-    .select("id as userId")
-    .where("email", "=", email)
-    .executeTakeFirstOrThrow();
-  await db
-    .insertInto("memberships")
-    .values({ ...buildMembershipColumns(input), id, orgId, userId, invitedEmail: email })
-    .execute();
-  await replaceJobAssignments(db, orgId, id, input);
-  return { userId };
-}
-
-export async function updateMembershipFields(
-  db: Db,
-  orgId: string,
-  id: string,
-  fields: MembershipFields
+  memberships: readonly MembershipUpdate[]
 ): Promise<void> {
-  await db
-    .updateTable("memberships")
-    .set(buildMembershipColumns(fields))
-    .where("orgId", "=", orgId)
-    .where("id", "=", id)
-    .execute();
-  await replaceJobAssignments(db, orgId, id, fields);
+  const assignments = memberships.flatMap(({ id: membershipId, jobIds }) =>
+    [...new Set(jobIds)].map((jobId) => ({ orgId, membershipId, jobId }))
+  );
+  await insertRows(db, "membershipJobs", assignments);
+  await requireCustomersOwnJobs(db, memberships);
 }
 
-/** Call it after changing memberships. The organisation's row lock stops two admins from removing each other at once. */
-export async function requireRemainingAdmin(db: Db, orgId: string): Promise<void> {
+/** Also creates a user for each `email` that has no account. An existing user's details are left unchanged. */
+export async function insertMemberships(
+  db: Db,
+  orgId: string,
+  inputs: readonly MembershipInput[]
+): Promise<void> {
+  const newUsers = inputs.map(({ email, name }) => ({ email, name }));
+  await insertRows(db, "users", newUsers, sql`do nothing`);
+  const users = await db
+    .selectFrom("users")
+    .select(["id", "email"])
+    .where(sql<boolean>`email = any(${inputs.map(({ email }) => email)})`)
+    .execute();
+  const userIdsByEmail = new Map(users.map(({ id, email }) => [email, id]));
+  const memberships = inputs.map((input) => ({
+    ...buildMembershipColumns(input),
+    orgId,
+    userId: userIdsByEmail.get(input.email) as string,
+    invitedEmail: input.email
+  }));
+  await insertRows(db, "memberships", memberships);
+  await insertJobAssignments(db, orgId, inputs);
+}
+
+/** Replaces the details, grants and jobs of memberships that the caller has found in `orgId`. */
+export async function updateMemberships(
+  db: Db,
+  orgId: string,
+  updates: readonly MembershipUpdate[]
+): Promise<void> {
+  const ids = updates.map(({ id }) => id);
+  // Uniqueness is checked row by row, so a number that passes from one person to another is released first.
+  if (ids.length > 1)
+    await db.updateTable("memberships").set({ employeeNumber: null }).where(isAnyOf("id", ids)).execute();
+  await updateRows(db, "memberships", updates.map(buildMembershipColumns));
+  await db.deleteFrom("membershipJobs").where(isAnyOf("membershipId", ids)).execute();
+  await insertJobAssignments(db, orgId, updates);
+}
+
+/** Serialises the transactions that call it, without blocking inserts that refer to the organisation. */
+export async function lockOrganisation(db: Db, orgId: string): Promise<void> {
   await db.selectFrom("organisations").select("id").where("id", "=", orgId).forNoKeyUpdate().execute();
+}
+
+/** Call it after changing memberships. The lock stops two admins from removing each other at once. */
+export async function requireRemainingAdmin(db: Db, orgId: string): Promise<void> {
+  await lockOrganisation(db, orgId);
   await db
     .selectFrom("memberships")
     .select("id")

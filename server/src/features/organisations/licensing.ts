@@ -3,7 +3,7 @@ import { grants } from "@crewpost/core/api/access";
 import { membershipInputSchema } from "@crewpost/core/memberships/schemas";
 import type { ServerDependencies } from "../../shared/dependencies";
 import { inviteMembers } from "../memberships/invitations";
-import { insertMembership } from "../memberships/membershipWrites";
+import { insertMemberships } from "../memberships/membershipWrites";
 
 interface OrganisationInput {
   name: string;
@@ -27,7 +27,7 @@ export async function createOrganisation(
   });
   await database.db.transaction().execute(async (db) => {
     await db.insertInto("organisations").values({ id: orgId, name, timezone }).execute();
-    await insertMembership(db, orgId, admin);
+    await insertMemberships(db, orgId, [admin]);
     await inviteMembers(db, [admin.id], clock.getInstant());
   });
   return { orgId, adminId: admin.id };
