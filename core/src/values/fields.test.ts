@@ -29,6 +29,7 @@ test.each([
   ["$18,500", "18500.00"],
   ["12.", "12.00"],
   ["1.005", "error: too_many_decimals"],
+  ["18.500", "error: ambiguous_number"],
   ["-1", "error: too_small"],
   ["1e3", "error: invalid_number"],
   ["1,2,3", "error: invalid_number"]

@@ -15,7 +15,8 @@ interface DecimalLimits {
 
 /**
  * Reads a number as people type it: with a currency sign, thousands separators or a decimal comma.
- * "1,234" is ambiguous unless the limits rule out 1234 or a third decimal place.
+ * "1,234" is ambiguous unless the limits rule out 1234 or a third decimal place. So is "18.500" where 18500 is
+ * allowed and a third decimal place is not.
  */
 function parseDecimalText(text: string, { min, max, maxDecimalPlaces }: DecimalLimits): DecimalParseResult {
   const numeral = stripFormatCharacters(text)
@@ -23,6 +24,9 @@ function parseDecimalText(text: string, { min, max, maxDecimalPlaces }: DecimalL
     .replace(/^(-?)[$€£]\s*|^\+|\s*[$€£]$/g, "$1")
     .replace(/\s/g, " ");
   if (!/\d/.test(numeral)) return { errorCode: "invalid_number" };
+  const groupedValue = /^-?[1-9]\d{0,2}\.\d\d0$/.test(numeral) ? Number(numeral.replace(".", "")) : NaN;
+  if (maxDecimalPlaces < 3 && groupedValue >= min && groupedValue <= max)
+    return { errorCode: "ambiguous_number" };
   const pointValue = pointDecimalPattern.test(numeral) ? numeral.replace(/[, ]/g, "") : null;
   const commaValue = commaDecimalPattern.test(numeral)
     ? numeral.replace(/[. ]/g, "").replace(",", ".")
