@@ -1,0 +1,59 @@
+import { createNotFoundError } from "@crewpost/core/api/errors";
+import type { Page, PageQuery } from "@crewpost/core/api/list";
+import { payTopic } from "@crewpost/core/pay/routes";
+import type { BenefitBalance, EmployeeBalance } from "@crewpost/core/pay/schemas";
+import { sql } from "kysely";
+import { recordAuditEvents } from "../../shared/audit/recordAuditEvents";
+import { insertRows } from "../../shared/database/bulkWrites";
+import { matchesSearch } from "../../shared/database/expressions";
+import { fetchPage } from "../../shared/database/fetchPage";
+import type { MemberContext } from "../../shared/http/bindRoute";
+
+const balanceColumn = sql<BenefitBalance | null>`(
+  select json_build_object('employeeId', employee_id, 'ptoHours', pto_hours::text, 'sickHours', sick_hours::text, 'asOf', as_of)
+  from benefit_balances where employee_id = memberships.id)`.as("balance");
+
+export function listBalances(
+  { db, member }: MemberContext,
+  { id, search, ...page }: PageQuery & { id?: string; search?: string }
+): Promise<Page<EmployeeBalance>> {
+  let query = db
+    .selectFrom("memberships")
+    .select(["id", "name", "employeeNumber", "active", balanceColumn])
+    .where((eb) => eb.and({ orgId: member.orgId, id }))
+    .where("role", "<>", "customer");
+  if (search)
+    query = query.where(matchesSearch(sql`concat_ws(' ', sort_name, lower(employee_number))`, search));
+  return fetchPage(query, page, ["sortName", "id"]);
+}
+
+/** Only an admin reads another person's balances. */
+export async function getBalance(context: MemberContext, employeeId: string): Promise<EmployeeBalance> {
+  const { id, role } = context.member;
+  const [employee] = (await listBalances(context, { id: employeeId, limit: 1 })).items;
+  if (!employee || (employeeId !== id && role !== "admin")) throw createNotFoundError("employee", employeeId);
+  return employee;
+}
+
+/** The caller has already found each employee in its organisation. */
+export async function storeBalances(
+  context: MemberContext,
+  balances: readonly BenefitBalance[]
+): Promise<void> {
+  await insertRows(
+    context.db,
+    "benefitBalances",
+    balances.map((balance) => ({ ...balance, orgId: context.member.orgId })),
+    sql`(employee_id) do update
+      set pto_hours = excluded.pto_hours, sick_hours = excluded.sick_hours, as_of = excluded.as_of`
+  );
+  await recordAuditEvents(
+    context,
+    balances.map(({ employeeId, ...details }) => ({
+      action: "benefitBalance.updated",
+      subjectId: employeeId,
+      details
+    }))
+  );
+  context.publishChange(payTopic, { membershipIds: balances.map(({ employeeId }) => employeeId) });
+}
