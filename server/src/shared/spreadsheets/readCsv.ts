@@ -1,0 +1,84 @@
+import { HttpError } from "@crewpost/core/api/errors";
+import { CsvError, type Options, parse } from "csv-parse/sync";
+import {
+  type Cell,
+  createRowLimitError,
+  maxCellCount,
+  maxHeaderRowCount,
+  maxSheetRowCount,
+  requireWithinLimit,
+  type Sheet,
+  SheetLayoutError,
+  type SheetRow
+} from "./sheet";
+
+const delimiters = [",", ";", "\t", "|"];
+const maxHeaderLength = 50_000;
+
+/** Includes the rows of bare separators that Excel writes for formatted empty cells. */
+const maxRecordCount = 100_000;
+
+const parserOptions: Options = {
+  record_delimiter: ["\r\n", "\n", "\r"],
+  relax_column_count: true,
+  relax_quotes: true,
+  trim: true
+};
+
+function decodeUtf8(content: Uint8Array): string {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(content);
+  } catch {
+    throw new HttpError(
+      400,
+      "not_utf8",
+      'file is not UTF-8: save it as "CSV UTF-8" or upload the .xlsx workbook'
+    );
+  }
+}
+
+/** Counting separators would be misled by titles, addresses and decimal commas, so the header decides. */
+function selectDelimiter(text: string, countKnownHeadings: (headings: string[]) => number): string {
+  const lines = text
+    .slice(0, maxHeaderLength)
+    .split(/[\r\n]+/)
+    .slice(0, maxHeaderRowCount);
+  const scores = delimiters.map((delimiter) =>
+    Math.max(...lines.map((line) => countKnownHeadings(line.split(delimiter))))
+  );
+  return delimiters[scores.indexOf(Math.max(...scores))] ?? ",";
+}
+
+/** Undoes the two ways in which exports mark a field as text: `="0412"` and `'0412`. */
+function convertField(field: string): Cell | undefined {
+  const text = field.replace(/^="(.*)"$|^'(?=[\d=+@-])/, "$1").trim();
+  return text ? { type: "text", text } : undefined;
+}
+
+export function readCsv(content: Uint8Array, countKnownHeadings: (headings: string[]) => number): Sheet {
+  // Excel does not count a "sep=" line as a row.
+  const text = decodeUtf8(content).replace(/^"?sep=."?(\r\n|\n|\r)/i, "");
+  const delimiter = selectDelimiter(text, countKnownHeadings);
+  const rows: SheetRow[] = [];
+  let recordCount = 0;
+  let cellCount = 0;
+
+  function collectRecord(fields: string[]): null {
+    recordCount += 1;
+    if (fields.some((field) => field.trim())) {
+      cellCount += fields.length;
+      requireWithinLimit(cellCount, maxCellCount, "cells");
+      rows.push({ rowNumber: recordCount, cells: fields.map(convertField) });
+    }
+    if (rows.length > maxSheetRowCount || recordCount > maxRecordCount) throw createRowLimitError();
+    return null;
+  }
+
+  try {
+    parse(text, { ...parserOptions, delimiter, on_record: collectRecord });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new SheetLayoutError([{ rowNumber: recordCount + 1, column: null, code: "unclosed_quote" }]);
+  }
+  return { rows, delimiter };
+}
