@@ -5,12 +5,12 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync
 } from "expo-image-picker";
-import { useEffect, useRef } from "react";
 import { useAction } from "../api/useApiWrite";
 import { translateText } from "../i18n/translation";
 import { useServices } from "../services";
 import { confirmAction } from "../ui/confirmAction";
 import { showNotificationToast } from "../ui/toasts";
+import { useLatestRef } from "../utils/useLatestRef";
 import { useCameraRecovery } from "./cameraRecovery";
 import { importPhoto } from "./importPhoto";
 
@@ -35,11 +35,8 @@ export function usePhotoPicker({ recoveryKey, remainingCount, onPicked }: PhotoP
 } {
   const { fileStores } = useServices();
   const recordCapture = useCameraRecovery(recoveryKey, (photoId) => onPicked([photoId]));
-  // The form can change while photos are being compressed.
-  const onPickedRef = useRef(onPicked);
-  useEffect(() => {
-    onPickedRef.current = onPicked;
-  });
+  // While photos are being compressed the form can change, or a list can reuse this component for another field.
+  const latestCallbacksRef = useLatestRef({ [recoveryKey]: onPicked });
 
   async function openCamera(): Promise<ImagePickerResult | null> {
     if ((await requestCameraPermissionsAsync()).granted) {
@@ -69,7 +66,7 @@ export function usePhotoPicker({ recoveryKey, remainingCount, onPicked }: PhotoP
       for (const { uri } of assets.slice(0, remainingCount))
         photoIds.push(await importPhoto(fileStores, uri));
     } finally {
-      if (photoIds.length > 0) onPickedRef.current(photoIds);
+      if (photoIds.length > 0) (latestCallbacksRef.current?.[recoveryKey] ?? onPicked)(photoIds);
     }
   });
 

@@ -56,9 +56,17 @@ export function createPersistentCache(
     await storage.removeItem(key);
   }
 
+  /** A response that a screen or a prefetch still observes is evicted last, however long ago it was fetched. */
+  function isObserved(key: string): boolean {
+    return !!queryClient.getQueryCache().get(key.slice(cacheKeyPrefix.length))?.getObserversCount();
+  }
+
   async function shrinkCache(maxSize: number): Promise<void> {
     let totalSize = [...index.values()].reduce((sum, { size }) => sum + size, 0);
-    for (const [key, { size, isPinned }] of index) {
+    const entries = [...index].sort(
+      ([left], [right]) => Number(isObserved(left)) - Number(isObserved(right))
+    );
+    for (const [key, { size, isPinned }] of entries) {
       if (totalSize <= maxSize) return;
       if (isPinned) continue;
       await removeEntry(key);

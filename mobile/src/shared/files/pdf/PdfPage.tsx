@@ -7,6 +7,8 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "rea
 
 /** About 21 MB for a Letter page. */
 const maxCanvasSidePixels = 2600;
+/** Small print is legible on a low-density screen only when it is supersampled. */
+const minPixelRatio = 2;
 
 interface PdfPageProps {
   page: PDFPageProxy;
@@ -37,7 +39,7 @@ export default function PdfPage({ page, zoom, onError }: PdfPageProps): ReactNod
 
     function drawPage(): void {
       const scale = Math.min(
-        (canvas.clientWidth * devicePixelRatio) / width,
+        (canvas.clientWidth * Math.max(devicePixelRatio, minPixelRatio)) / width,
         maxCanvasSidePixels / Math.max(width, height)
       );
       canvas.width = width * scale;
