@@ -1,0 +1,140 @@
+// Lengths are in PDF points, on a US Letter page.
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+import type { Grade } from "@crewpost/core/inspections/scoring";
+import { create as parseFont } from "fontkit";
+import PDFDocument from "pdfkit";
+
+export type Pdf = PDFKit.PDFDocument;
+
+export const pageWidth = 612;
+export const pageMargin = 48;
+export const contentWidth = pageWidth - 2 * pageMargin;
+
+export const palette = {
+  accent: "#0f766e",
+  accentSoft: "#ccfbf1",
+  main: "#0f172a",
+  muted: "#475569",
+  hairline: "#e2e8f0",
+  tint: "#edf4f3",
+  white: "#ffffff"
+};
+
+export const gradeColors: Record<Grade, { strong: string; soft: string }> = {
+  good: { strong: "#15803d", soft: "#dcfce7" },
+  fair: { strong: "#b45309", soft: "#fef3c7" },
+  poor: { strong: "#b91c1c", soft: "#fee2e2" }
+};
+
+/** Parsing a font blocks the event loop for about 30 ms, so all reports share one parsed copy. */
+function openInterFont(weight: string): PDFKit.Mixins.PDFFontSource {
+  const filePath = createRequire(import.meta.url).resolve(
+    `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`
+  );
+  // pdfkit accepts a fontkit font, which its type declarations omit.
+  return parseFont(readFileSync(filePath)) as unknown as PDFKit.Mixins.PDFFontSource;
+}
+
+const fonts = {
+  regular: openInterFont("400Regular"),
+  strong: openInterFont("600SemiBold"),
+  heavy: openInterFont("800ExtraBold")
+};
+
+const textStyles = {
+  title: { font: "heavy", size: 22 },
+  heading: { font: "heavy", size: 14 },
+  strong: { font: "strong", size: 10 },
+  body: { font: "regular", size: 10 },
+  label: { font: "strong", size: 8.5 },
+  caption: { font: "regular", size: 8.5 }
+} satisfies Record<string, { font: keyof typeof fonts; size: number }>;
+
+interface TextOptions {
+  x?: number;
+  y?: number;
+  width?: number;
+  align?: "center" | "right";
+  color?: string;
+  /** Truncates the text. Without it, long text continues on the next page. */
+  maxLineCount?: number;
+}
+
+const lineGap = 2;
+
+export function createPdf(options: Pick<PDFKit.PDFDocumentOptions, "info" | "lang">): Pdf {
+  const pdf = new PDFDocument({ ...options, size: "LETTER", margin: pageMargin, bufferPages: true });
+  for (const [name, font] of Object.entries(fonts)) pdf.registerFont(name, font);
+  return pdf;
+}
+
+/** Writes wrapped text and leaves `pdf.y` below it. */
+export function writeText(
+  pdf: Pdf,
+  style: keyof typeof textStyles,
+  text: string,
+  {
+    x = pageMargin,
+    y = pdf.y,
+    width = pageWidth - pageMargin - x,
+    align,
+    color,
+    maxLineCount
+  }: TextOptions = {}
+): void {
+  const { font, size } = textStyles[style];
+  pdf.font(font, size).fillColor(color ?? (style === "caption" ? palette.muted : palette.main));
+  const truncation = maxLineCount && {
+    height: (maxLineCount + 0.5) * (pdf.currentLineHeight(true) + lineGap),
+    ellipsis: true
+  };
+  // The font has no glyph for a tab or another control character.
+  pdf.text(text.replace(/[^\P{Cc}\n]/gu, " "), x, y, { width, align, lineGap, ...truncation });
+}
+
+/** Starts a new page unless `height` still fits on this one. */
+export function reserveHeight(pdf: Pdf, height: number): void {
+  if (pdf.y + height > pdf.page.maxY()) pdf.addPage();
+}
+
+export function drawRule(pdf: Pdf, x = pageMargin, width = contentWidth): void {
+  pdf.rect(x, pdf.y, width, 0.75).fill(palette.hairline);
+}
+
+/** `firstBlockHeight` keeps the heading on the same page as what follows it. */
+export function writeHeading(pdf: Pdf, text: string, firstBlockHeight = 80): void {
+  pdf.y += 20;
+  reserveHeight(pdf, 26 + firstBlockHeight);
+  writeText(pdf, "heading", text, { color: palette.accent });
+  pdf.y += 6;
+}
+
+/** Draws equally wide columns from the current position, and leaves `pdf.y` below the tallest. */
+export function drawColumns<Item>(
+  pdf: Pdf,
+  items: readonly Item[],
+  columnCount: number,
+  drawItem: (item: Item, column: { x: number; width: number }) => void
+): void {
+  const gap = 18;
+  const width = (contentWidth + gap) / columnCount - gap;
+  const top = pdf.y;
+  let bottom = top;
+  for (const [index, item] of items.entries()) {
+    pdf.y = top;
+    drawItem(item, { x: pageMargin + index * (width + gap), width });
+    bottom = Math.max(bottom, pdf.y);
+  }
+  pdf.y = bottom;
+}
+
+export function writePageFooters(pdf: Pdf, text: string): void {
+  const { count } = pdf.bufferedPageRange();
+  for (let pageIndex = 0; pageIndex < count; pageIndex++) {
+    pdf.switchToPage(pageIndex);
+    const line = { y: pdf.page.maxY() + 16, maxLineCount: 1 };
+    writeText(pdf, "caption", text, { ...line, width: contentWidth - 60 });
+    writeText(pdf, "caption", `${pageIndex + 1} / ${count}`, { ...line, align: "right" });
+  }
+}
