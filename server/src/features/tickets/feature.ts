@@ -1,3 +1,21 @@
+import { hasAccess } from "@crewpost/core/api/access";
+import { ticketRoutes } from "@crewpost/core/tickets/routes";
 import type { ServerFeature } from "../../shared/feature";
+import { bindRoute } from "../../shared/http/bindRoute";
+import { findTicket, getTicket, listTickets } from "./ticketQueries";
+import { createTicket, editTicket, signTicket } from "./ticketWrites";
 
-export const ticketsFeature: ServerFeature = { routes: [] };
+export const ticketsFeature: ServerFeature = {
+  routes: [
+    bindRoute(ticketRoutes.listTickets, listTickets),
+    bindRoute(ticketRoutes.getTicket, (context) => getTicket(context, context.params.id)),
+    bindRoute(ticketRoutes.createTicket, createTicket),
+    bindRoute(ticketRoutes.editTicket, editTicket),
+    bindRoute(ticketRoutes.signTicket, signTicket)
+  ],
+  fileReadRules: {
+    ticket: async (context, id) =>
+      hasAccess(context.member, ticketRoutes.getTicket.access) &&
+      (await findTicket(context, id)) !== undefined
+  }
+};
