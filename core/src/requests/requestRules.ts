@@ -1,3 +1,4 @@
+import { createFieldError } from "../api/errors";
 import { getLocalDate } from "../time/zones";
 import type { RequestHistoryEntry, RequestStatus, TargetRequestStatus, WorkRequest } from "./schemas";
 
@@ -14,9 +15,19 @@ export function isRequestOpen({ status }: Pick<WorkRequest, "status">): boolean 
   return nextRequestStatuses[status].length > 0;
 }
 
-/** `timeZone` is the job's. A new request is judged at the instant it was written, so syncing late cannot refuse it. */
+/** `timeZone` is the job's. */
 export function isNeededByPast(neededBy: string, instant: string, timeZone: string): boolean {
   return neededBy < getLocalDate(instant, timeZone);
+}
+
+/** A new request is judged at the instant it was written, so syncing late cannot refuse it. */
+export function requireNeededByNotPast(neededBy: string, writtenAt: string, timeZone: string): void {
+  if (!isNeededByPast(neededBy, writtenAt, timeZone)) return;
+  throw createFieldError(
+    "neededBy",
+    "needed_by_in_past",
+    `neededBy ${neededBy} precedes ${writtenAt} in ${timeZone}`
+  );
 }
 
 export function buildHistoryEntry(

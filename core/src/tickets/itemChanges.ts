@@ -46,3 +46,11 @@ export function applyItemChanges<Item extends Identified>(
     .filter(({ id }) => !removedIds.includes(id))
     .map((item) => ({ ...item, ...changed.find(({ id }) => id === item.id) }));
 }
+
+/** The items that the changes alter or remove. */
+export function selectEditedItems<Item extends Identified>(
+  items: readonly Item[],
+  { changed = [], removedIds = [] }: ItemChanges<Item> = {}
+): Item[] {
+  return items.filter((item) => removedIds.includes(item.id) || changed.some(({ id }) => id === item.id));
+}

@@ -54,6 +54,15 @@ export const ticketContentSchema = z.object({
 });
 export type TicketContent = z.output<typeof ticketContentSchema>;
 
+export const emptyTicketContent: TicketContent = {
+  title: "",
+  tasks: [],
+  notes: "",
+  photos: [],
+  billable: false,
+  lines: []
+};
+
 /** The server gives an id to a task or line that has none. */
 export const ticketInputSchema = ticketContentSchema.extend({
   id: idSchema,

@@ -1,5 +1,12 @@
 import { applyItemChanges, diffItems, omitEmptyList } from "./itemChanges";
-import type { TicketAction, TicketChanges, TicketContent, TicketStatus, WorkTicket } from "./schemas";
+import type {
+  TicketAction,
+  TicketChanges,
+  TicketContent,
+  TicketStatus,
+  TicketTask,
+  WorkTicket
+} from "./schemas";
 import { calculateTicketTotal } from "./totals";
 
 const transitions: Record<TicketAction, Partial<Record<TicketStatus, TicketStatus>>> = {
@@ -13,8 +20,22 @@ export function isActionApplicable(action: TicketAction, status: TicketStatus): 
   return status in transitions[action];
 }
 
-export function isTicketReadOnly({ status }: Pick<WorkTicket, "status">): boolean {
-  return status === "signed" || status === "cancelled";
+export type TicketErrorCode = "ticket_signed" | "ticket_cancelled" | "ticket_not_completed";
+
+export function getEditErrorCode({ status }: WorkTicket): TicketErrorCode | null {
+  return status === "signed" || status === "cancelled" ? `ticket_${status}` : null;
+}
+
+export function getSignErrorCode(ticket: WorkTicket): TicketErrorCode | null {
+  return ticket.status === "completed" ? null : (getEditErrorCode(ticket) ?? "ticket_not_completed");
+}
+
+export function isTicketReadOnly(ticket: WorkTicket): boolean {
+  return getEditErrorCode(ticket) !== null;
+}
+
+export function countTasks(tasks: readonly TicketTask[]): { done: number; total: number } {
+  return { done: tasks.filter((task) => task.done).length, total: tasks.length };
 }
 
 /** A member of the result is undefined where the contents are equal. */

@@ -1,5 +1,9 @@
-import { createFieldError, HttpError } from "@crewpost/core/api/errors";
-import { advanceRequest, buildHistoryEntry, isNeededByPast } from "@crewpost/core/requests/requestRules";
+import { HttpError } from "@crewpost/core/api/errors";
+import {
+  advanceRequest,
+  buildHistoryEntry,
+  requireNeededByNotPast
+} from "@crewpost/core/requests/requestRules";
 import { type requestRoutes, requestTopic } from "@crewpost/core/requests/routes";
 import type { WorkRequest } from "@crewpost/core/requests/schemas";
 import { getJobInScope } from "../../shared/authorization/scope";
@@ -15,13 +19,7 @@ export async function submitRequest(
   const { photos, ...fields } = context.body;
   const { id, jobId, neededBy, deviceTime } = fields;
   const { timezone } = await getJobInScope(db, member, jobId);
-  const writtenAt = deviceTime < now ? deviceTime : now;
-  if (isNeededByPast(neededBy, writtenAt, timezone))
-    throw createFieldError(
-      "neededBy",
-      "needed_by_in_past",
-      `neededBy ${neededBy} precedes ${writtenAt} in ${timezone}`
-    );
+  requireNeededByNotPast(neededBy, deviceTime < now ? deviceTime : now, timezone);
 
   await attachFiles(context, { type: "request", id }, photos);
   await db

@@ -5,8 +5,10 @@ import { type ticketRoutes, ticketTopic } from "@crewpost/core/tickets/routes";
 import { maxItemCounts, type WorkTicket } from "@crewpost/core/tickets/schemas";
 import {
   applyTicketChanges,
+  getEditErrorCode,
+  getSignErrorCode,
   getTicketSignedContent,
-  isTicketReadOnly
+  type TicketErrorCode
 } from "@crewpost/core/tickets/ticketChanges";
 import { calculateTicketTotal } from "@crewpost/core/tickets/totals";
 import { sql } from "kysely";
@@ -25,13 +27,9 @@ function createMissingGrantError({ member }: MemberContext): HttpError {
   );
 }
 
-function requireWritable(ticket: WorkTicket): void {
-  if (isTicketReadOnly(ticket))
-    throw new HttpError(
-      409,
-      `ticket_${ticket.status}`,
-      `ticket ${ticket.id} is ${ticket.status} and read-only`
-    );
+function rejectStatus({ id, status }: WorkTicket, errorCode: TicketErrorCode | null): void {
+  if (errorCode)
+    throw new HttpError(409, errorCode, `status "${status}" of ticket ${id} does not allow this write`);
 }
 
 /** Two edits that are each within the limits can exceed them together. */
@@ -95,7 +93,7 @@ export async function editTicket(
   const { id: _editId, deviceTime, ...changes } = context.body;
   const storedTicket = await lockTicket(context, params.id);
   if (!canApplyChanges(member, storedTicket, changes)) throw createMissingGrantError(context);
-  requireWritable(storedTicket);
+  rejectStatus(storedTicket, getEditErrorCode(storedTicket));
 
   const ticket = applyTicketChanges(storedTicket, changes, deviceTime);
   const { id, jobId, title, notes, billable, total, status, completedAt } = ticket;
@@ -121,14 +119,8 @@ export async function signTicket(
 ): Promise<WorkTicket> {
   const { db, params, body } = context;
   const ticket = await lockTicket(context, params.id);
-  const { id, jobId, status } = ticket;
-  requireWritable(ticket);
-  if (status !== "completed")
-    throw new HttpError(
-      409,
-      "ticket_not_completed",
-      `ticket ${id} has status "${status}"; expected "completed"`
-    );
+  const { id, jobId } = ticket;
+  rejectStatus(ticket, getSignErrorCode(ticket));
 
   const signature = await storeSignature(
     context,

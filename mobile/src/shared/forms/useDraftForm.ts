@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import type { DefaultValues, FieldValues, UseFormReturn } from "react-hook-form";
+import type { z } from "zod";
+import { defineDraft, useDraft } from "../offline/useDraft";
+import { type FormSubmission, useSchemaForm } from "./useSchemaForm";
+
+interface FormDraft<Input> {
+  /** What the form first opened with. */
+  initialValues: Input;
+  values: Input;
+}
+
+const formDraft = defineDraft<FormDraft<FieldValues> | null>("form", 1);
+
+interface DraftFormOptions<Input, Output> {
+  /** Unique to the form, and the same after a restart. */
+  draftId: string;
+  schema: z.ZodType<Output, Input>;
+  defaultValues: NoInfer<Input>;
+  onSubmit(values: NoInfer<Output>, initialValues: NoInfer<Input>): Promise<unknown>;
+}
+
+/**
+ * A `useSchemaForm` whose values outlive the app, which Android may end while the camera is open.
+ * They are deleted when the form is submitted or the user leaves its screen.
+ */
+export function useDraftForm<Input extends FieldValues, Output>({
+  draftId,
+  schema,
+  defaultValues,
+  onSubmit
+}: DraftFormOptions<Input, Output>): UseFormReturn<Input, unknown, Output> & FormSubmission {
+  const navigation = useNavigation();
+  const { value, saveDraft, deleteDraft } = useDraft(formDraft, draftId, null);
+  const [restoredDraft] = useState(value as FormDraft<Input> | null);
+  const [initialValues] = useState(restoredDraft?.initialValues ?? defaultValues);
+  const form = useSchemaForm({
+    schema,
+    defaultValues: (restoredDraft?.values ?? initialValues) as DefaultValues<Input>,
+    async onSubmit(values) {
+      await onSubmit(values, initialValues);
+      await deleteDraft();
+    }
+  });
+  const { subscribe } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => void saveDraft({ initialValues, values })
+      }),
+    [subscribe, saveDraft, initialValues]
+  );
+
+  // An expired session also unmounts the form, but without this event.
+  useEffect(() => {
+    let isLeaving = false;
+    const removeListener = navigation.addListener("beforeRemove", () => (isLeaving = true));
+    return () => {
+      removeListener();
+      if (isLeaving) void deleteDraft();
+    };
+  }, [navigation, deleteDraft]);
+
+  return { ...form, isDirty: form.isDirty || restoredDraft !== null };
+}
