@@ -1,0 +1,6 @@
+import { useAssignments } from "../api/useAssignments";
+
+export default function SurveyPrefetch(): null {
+  useAssignments();
+  return null;
+}
