@@ -28,3 +28,13 @@ export async function drawOnSignaturePad(page: Page) {
     await page.mouse.move(x + 30 + index * 40, y + (index % 2 ? 25 : 70), { steps: 4 });
   await page.mouse.up();
 }
+
+export function countStoredFiles(page: Page, storeName: string) {
+  return page.evaluate(async (name) => {
+    // Opening a database that the app has not created yet would create it without its object store.
+    if (!(await indexedDB.databases()).some((database) => database.name === name)) return 0;
+    const getResult = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await getResult(indexedDB.open(name));
+    return getResult(database.transaction("files").objectStore("files").count());
+  }, `crewpost.${storeName}`);
+}
