@@ -1,5 +1,7 @@
 import { hasAccess } from "@crewpost/core/api/access";
-import { getPathPattern, getRouteId, type Route } from "@crewpost/core/api/route";
+import { HttpError } from "@crewpost/core/api/errors";
+import { serverTimeHeader } from "@crewpost/core/api/realtime";
+import { fileResponseSchema, getPathPattern, getRouteId, type Route } from "@crewpost/core/api/route";
 import { membershipRoutes } from "@crewpost/core/memberships/routes";
 import { allRoutes } from "@crewpost/core/routes";
 import { AxiosError } from "axios";
@@ -25,10 +27,10 @@ export function createInMemoryServer(membership) {
     if (!responders.has(route))
       return [404, { code: "not_found", message: `no fixture for ${getRouteId(route)}` }];
     const responder = responders.get(route);
-    return [
-      route.status ?? 200,
-      route.response.parse(typeof responder === "function" ? responder(request) : responder)
-    ];
+    const response = typeof responder === "function" ? responder(request) : responder;
+    if (response instanceof HttpError)
+      return [response.status, { code: response.code, message: response.message }];
+    return [route.status ?? 200, route.response.parse(response)];
   }
 
   const server = {
@@ -36,7 +38,7 @@ export function createInMemoryServer(membership) {
     isTimingOut: false,
     /** The requests that were answered. */
     requests: [],
-    /** `response` is a fixture, or a function from the request to one. */
+    /** `response` is a fixture or an `HttpError`, or a function from the request to one. */
     setResponse: (route: Route, response: unknown) => responders.set(route, response),
     async httpAdapter(config) {
       if (server.isTimingOut)
@@ -49,6 +51,10 @@ export function createInMemoryServer(membership) {
       };
       server.requests.push(request);
       const [status, body] = buildResponse(route, request);
+      if (status < 300 && route.response === fileResponseSchema) {
+        const headers = { "content-type": body.contentType, [serverTimeHeader]: new Date().toISOString() };
+        return { status, headers, data: body.content, config };
+      }
       return { status, headers: {}, data: JSON.stringify(body), config };
     }
   };

@@ -31,8 +31,16 @@ async function attachToNewJob(photoId) {
 test("a 4032×3024 JPEG with EXIF orientation 6 is stored upright at 1200×1600, with a thumbnail and no EXIF", async () => {
   const params = { id: await uploadFile(admin, await drawSidewaysPhoto()) };
   const expected = { format: "jpeg", hasExif: false, topRightColor: "red" };
-  expect(await inspectImage(await admin.call(fileRoutes.getFile, { params }))).toEqual({ ...expected, width: 1200, height: 1600 });
-  expect(await inspectImage(await admin.call(fileRoutes.getThumbnail, { params }))).toEqual({ ...expected, width: 300, height: 400 });
+  expect(await inspectImage(await admin.call(fileRoutes.getFile, { params }))).toEqual({
+    ...expected,
+    width: 1200,
+    height: 1600
+  });
+  expect(await inspectImage(await admin.call(fileRoutes.getThumbnail, { params }))).toEqual({
+    ...expected,
+    width: 300,
+    height: 400
+  });
 });
 
 test("a PDF larger than one download chunk is returned byte for byte, and has no thumbnail", async () => {
@@ -48,17 +56,35 @@ test("the same upload sent twice at once is stored once, and other content under
   const photo = await drawPhoto("door");
   const results = await Promise.all([sendUpload(photo, id), sendUpload(photo, id)]);
   expect(results.map(({ status }) => status).sort()).toEqual([200, 201]);
-  expect(await sendUpload(await drawPhoto("fullBin"), id)).toMatchObject({ status: 409, body: { code: "id_conflict" } });
+  expect(await sendUpload(await drawPhoto("fullBin"), id)).toMatchObject({
+    status: 409,
+    body: { code: "id_conflict" }
+  });
 });
 
 test.each([
   ["an empty body", 400, "unsupported_file", () => Buffer.alloc(0)],
-  ["an SVG", 400, "unsupported_file", () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
+  [
+    "an SVG",
+    400,
+    "unsupported_file",
+    () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')
+  ],
   ["half a JPEG", 400, "invalid_image", () => drawPhoto().then(truncateFile)],
   ["half a PNG", 400, "invalid_image", () => createImage(900, 900).png().toBuffer().then(truncateFile)],
   ["half a PDF", 400, "invalid_pdf", () => drawPdf({ title: "Sheet", rows: [] }).then(truncateFile)],
-  ["a JPEG of 81 megapixels", 413, "image_too_large", () => createImage(9000, 9000).jpeg({ optimiseCoding: false }).toBuffer()],
-  ["a progressive JPEG of 16 megapixels", 413, "image_too_large", () => createImage(4000, 4000).jpeg({ progressive: true }).toBuffer()],
+  [
+    "a JPEG of 81 megapixels",
+    413,
+    "image_too_large",
+    () => createImage(9000, 9000).jpeg({ optimiseCoding: false }).toBuffer()
+  ],
+  [
+    "a progressive JPEG of 16 megapixels",
+    413,
+    "image_too_large",
+    () => createImage(4000, 4000).jpeg({ progressive: true }).toBuffer()
+  ],
   ["a PNG 20,000 pixels wide", 413, "image_too_large", () => createImage(20_000, 1).png().toBuffer()]
 ])("%s is refused with %i %s", async (_name, status, code, createBody) => {
   expect(await sendUpload(await createBody())).toMatchObject({ status, body: { code } });

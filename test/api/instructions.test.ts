@@ -14,22 +14,31 @@ const closing = buildSection("Closing up");
 
 let admin, supervisor, employee, customer, job, createMember, createJob, params;
 beforeEach(async () => {
-  ({ admin, supervisor, employee, customer, job, createMember, createJob } = await createAccessFixture(server));
+  ({ admin, supervisor, employee, customer, job, createMember, createJob } =
+    await createAccessFixture(server));
   params = { jobId: job.id };
 });
 
 function sendVersion(baseVersion, sections) {
-  return admin.send(instructionRoutes.publishInstructions, { params, body: { id: randomUUID(), baseVersion, sections } });
+  return admin.send(instructionRoutes.publishInstructions, {
+    params,
+    body: { id: randomUUID(), baseVersion, sections }
+  });
 }
 
 function acknowledgeVersion(actor, version, deviceTime = "2027-01-12T18:00:00Z") {
-  return actor.send(instructionRoutes.acknowledgeInstructions, { params, body: { id: randomUUID(), version, deviceTime } });
+  return actor.send(instructionRoutes.acknowledgeInstructions, {
+    params,
+    body: { id: randomUUID(), version, deviceTime }
+  });
 }
 
 async function createReliefGuard() {
   const guard = await createMember("employee", { name: "Relief Guard" });
   const times = { start: "2027-01-13T00:00:00Z", end: "2027-01-13T08:00:00Z" };
-  await admin.call(scheduleRoutes.createShift, { body: { id: randomUUID(), jobId: job.id, employeeId: guard.id, ...times } });
+  await admin.call(scheduleRoutes.createShift, {
+    body: { id: randomUUID(), jobId: job.id, employeeId: guard.id, ...times }
+  });
   return guard;
 }
 
@@ -61,7 +70,11 @@ test("publishing unchanged sections, as after a lost response, adds no version",
 test("of several edits to the same version, at once or later, only one is published", async () => {
   const results = await Promise.all([sendVersion(0, [arrival]), sendVersion(0, [closing])]);
   results.push(await sendVersion(0, [arrival, closing]));
-  expect(results.map(({ body }) => body.code ?? body.version).sort()).toEqual([1, "instructions_outdated", "instructions_outdated"]);
+  expect(results.map(({ body }) => body.code ?? body.version).sort()).toEqual([
+    1,
+    "instructions_outdated",
+    "instructions_outdated"
+  ]);
 });
 
 test("the supervisor sees the version acknowledged by each person who can read the instructions", async () => {
@@ -92,13 +105,16 @@ test("a relief guard's acknowledgement keeps its time when it arrives after the 
   expect((await guard.send(instructionRoutes.getInstructions, { params })).status).toBe(404);
   await acknowledgeVersion(guard, 1, "2027-01-13T00:05:00Z");
   const rows = server.db.selectFrom("instructionAcknowledgements").select("acknowledgedAt");
-  expect(await rows.where("employeeId", "=", guard.id).execute()).toEqual([{ acknowledgedAt: "2027-01-13T00:05:00.000Z" }]);
+  expect(await rows.where("employeeId", "=", guard.id).execute()).toEqual([
+    { acknowledgedAt: "2027-01-13T00:05:00.000Z" }
+  ]);
 });
 
 test("a phone is told to keep the instructions of assigned and relief jobs, but not every job of an admin", async () => {
   await sendVersion(0, [arrival]);
   await publishSections(admin, (await createJob()).id, [closing]);
-  const listStatuses = async (actor) => (await actor.call(instructionRoutes.listInstructionStatuses, { query: {} })).items;
+  const listStatuses = async (actor) =>
+    (await actor.call(instructionRoutes.listInstructionStatuses, { query: {} })).items;
   const expectedStatuses = [{ jobId: job.id, version: 1, acknowledgedVersion: 0 }];
   expect(await listStatuses(employee)).toEqual(expectedStatuses);
   expect(await listStatuses(await createReliefGuard())).toEqual(expectedStatuses);
@@ -118,5 +134,7 @@ test("a removed photo stays readable in the history, but not to employees", asyn
   const photoId = await uploadPhoto(admin);
   await sendVersion(0, [{ ...arrival, photoIds: [photoId] }]);
   await sendVersion(1, [arrival]);
-  expect([await getFileStatus(supervisor, photoId), await getFileStatus(employee, photoId)]).toEqual([200, 404]);
+  expect([await getFileStatus(supervisor, photoId), await getFileStatus(employee, photoId)]).toEqual([
+    200, 404
+  ]);
 });

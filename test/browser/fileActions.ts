@@ -33,7 +33,8 @@ export function countStoredFiles(page: Page, storeName: string) {
   return page.evaluate(async (name) => {
     // Opening a database that the app has not created yet would create it without its object store.
     if (!(await indexedDB.databases()).some((database) => database.name === name)) return 0;
-    const getResult = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const getResult = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await getResult(indexedDB.open(name));
     return getResult(database.transaction("files").objectStore("files").count());
   }, `crewpost.${storeName}`);

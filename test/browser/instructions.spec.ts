@@ -9,18 +9,26 @@ import { buildSection, publishSections } from "../support/instructions";
 import { chooseFiles, countStoredFiles } from "./fileActions";
 import { fillFields, getButton, getField, getText, signOut, test } from "./fixtures";
 
-const drawDataSheet = () => drawPdf({ title: "Floor stripper", rows: [["If in eyes", "Rinse for 15 minutes"]] });
+const drawDataSheet = () =>
+  drawPdf({ title: "Floor stripper", rows: [["If in eyes", "Rinse for 15 minutes"]] });
 
-test("an admin writes instructions with a sideways photo and a PDF, across a restart", async ({ organisation, openApp }) => {
+test("an admin writes instructions with a sideways photo and a PDF, across a restart", async ({
+  organisation,
+  openApp
+}) => {
   const { admin } = organisation;
   const { id: jobId } = await organisation.createJob();
   const { page } = await openApp({ actor: admin, path: `jobs/${jobId}` });
   await getButton(page, /^Write site instructions/).click();
   await fillFields(page, { Title: "Chemicals", Text: "Wear gloves." });
-  await chooseFiles(getButton(page, "Take photo"), [{ name: "IMG_0001.jpg", mimeType: "image/jpeg", buffer: await drawSidewaysPhoto() }]);
+  await chooseFiles(getButton(page, "Take photo"), [
+    { name: "IMG_0001.jpg", mimeType: "image/jpeg", buffer: await drawSidewaysPhoto() }
+  ]);
   const thumbnail = getButton(page, "Photo 1 of 1").locator("img");
   await expect(thumbnail).toHaveJSProperty("naturalWidth", 1200);
-  await chooseFiles(getButton(page, "Attach PDF"), [{ name: "Stripper SDS.pdf", mimeType: "application/pdf", buffer: await drawDataSheet() }]);
+  await chooseFiles(getButton(page, "Attach PDF"), [
+    { name: "Stripper SDS.pdf", mimeType: "application/pdf", buffer: await drawDataSheet() }
+  ]);
   await expect(getText(page, "Stripper SDS")).toBeVisible();
   await getButton(page, "Add section").click();
   await getField(page, "Title").nth(1).fill("When you arrive");
@@ -46,13 +54,18 @@ test("an admin writes instructions with a sideways photo and a PDF, across a res
   await expect(getText(page, "Draft, not published yet")).toBeHidden();
 });
 
-test("an editor is warned when another admin publishes, and can take that version", async ({ organisation, openApp }) => {
+test("an editor is warned when another admin publishes, and can take that version", async ({
+  organisation,
+  openApp
+}) => {
   const { id: jobId } = await organisation.createJob();
   const otherAdmin = await organisation.createMember("admin", { name: "Ana Ruiz" });
   const { page } = await openApp({ actor: organisation.admin, path: `jobs/${jobId}/instructions/edit` });
   await fillFields(page, { Title: "Patrols" });
   await publishSections(otherAdmin, jobId, [buildSection("Gate duty")]);
-  await expect(getText(page, "Ana Ruiz published a newer version. Publishing yours replaces it.")).toBeVisible();
+  await expect(
+    getText(page, "Ana Ruiz published a newer version. Publishing yours replaces it.")
+  ).toBeVisible();
   await expect(getField(page, "Title")).toHaveValue("Patrols");
   await getButton(page, "Discard").click();
   await page.getByRole("dialog").getByRole("button", { name: "Discard" }).click();
@@ -60,7 +73,10 @@ test("an editor is warned when another admin publishes, and can take that versio
   await expect(getButton(page, "Discard")).toBeHidden();
 });
 
-test("instructions that were never opened are read and acknowledged offline after a restart, with photo and PDF", async ({ organisation, openApp }) => {
+test("instructions that were never opened are read and acknowledged offline after a restart, with photo and PDF", async ({
+  organisation,
+  openApp
+}) => {
   const { admin } = organisation;
   const { id: jobId } = await organisation.createJob();
   const employee = await organisation.createMember("employee", { name: "Rosa Delgado", jobIds: [jobId] });
@@ -71,7 +87,9 @@ test("instructions that were never opened are read and acknowledged offline afte
 
   const pdf = await drawDataSheet();
   const attachments = [{ name: "Stripper SDS", fileId: await uploadFile(admin, pdf) }];
-  await publishSections(admin, jobId, [buildSection("Chemicals", { attachments, photoIds: [await uploadPhoto(admin)] })]);
+  await publishSections(admin, jobId, [
+    buildSection("Chemicals", { attachments, photoIds: [await uploadPhoto(admin)] })
+  ]);
   await expect.poll(() => countStoredFiles(page, "pinned-files")).toBe(2);
   await setApiReachable(false);
   await page.reload();
@@ -86,7 +104,10 @@ test("instructions that were never opened are read and acknowledged offline afte
   await getButton(page, "Stripper SDS").click();
   await expect(page.getByRole("region", { name: "Document" })).toContainText("Rinse for 15 minutes");
   const [download] = await Promise.all([page.waitForEvent("download"), getButton(page, "Download").click()]);
-  expect([download.suggestedFilename(), await readFile(await download.path())]).toEqual(["Stripper SDS.pdf", pdf]);
+  expect([download.suggestedFilename(), await readFile(await download.path())]).toEqual([
+    "Stripper SDS.pdf",
+    pdf
+  ]);
   await getButton(page, "Back").click();
   await getButton(page, "I have read these").click();
   await expect(getText(page, "You acknowledged this version")).toBeVisible();

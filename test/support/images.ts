@@ -11,6 +11,9 @@ export async function drawSidewaysPhoto() {
 
 export async function inspectImage(image: Buffer) {
   const { format, width, height, exif } = await sharp(image).metadata();
-  const [red, , blue] = await sharp(image).extract({ left: width - 1, top: 0, width: 1, height: 1 }).raw().toBuffer();
+  const [red, , blue] = await sharp(image)
+    .extract({ left: width - 1, top: 0, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
   return { format, width, height, hasExif: !!exif, topRightColor: red > blue ? "red" : "blue" };
 }

@@ -74,6 +74,7 @@ export async function listInstructionReaders(
       (eb) => eb.fn.coalesce("latest.version", eb.lit(0)).as("acknowledgedVersion")
     ])
     .where("id", "in", workerIds)
+    .where("role", "<>", "customer")
     .where("active", "=", true)
     .where((eb) => eb(eb.val("jobs.view"), "=", eb.fn.any("grants")));
   return fetchPage(readers, pageQuery, ["sortName", "id"]);

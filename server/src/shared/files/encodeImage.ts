@@ -5,21 +5,22 @@ import sharp, { type Metadata } from "sharp";
 
 const thumbnailSidePixels = 400;
 const maxInputSidePixels = 16_384;
-const maxStreamedPixelCount = 65_000_000;
-/** A progressive JPEG or interlaced PNG is decoded whole, at up to 8 bytes a pixel. */
-const maxProgressivePixelCount = 12_600_000;
 
-// With the pixel limits, these bound the memory that decoding takes, however many uploads arrive at once.
-const limitStreamedDecoding = createConcurrencyLimit(2);
-const limitProgressiveDecoding = createConcurrencyLimit(1);
+/** These bound the memory that decoding takes, however many uploads arrive at once. */
+const decodingLimits = {
+  /** A baseline JPEG is scaled down while it is read. */
+  scaled: { maxRgbPixelCount: 65_000_000, limitConcurrency: createConcurrencyLimit(2) },
+  /** A PNG or a progressive JPEG is decoded at its full size, in up to 2 bytes a channel. */
+  fullSize: { maxRgbPixelCount: 12_600_000, limitConcurrency: createConcurrencyLimit(1) }
+};
 sharp.cache(false);
 
 function throwInvalidImageError(cause: Error): never {
   throw new HttpError(400, "invalid_image", `the image cannot be decoded: ${cause.message}`);
 }
 
-function assertDecodableSize({ width, height, isProgressive }: Metadata): void {
-  const maxPixelCount = isProgressive ? maxProgressivePixelCount : maxStreamedPixelCount;
+function assertDecodableSize({ width, height, channels }: Metadata, maxRgbPixelCount: number): void {
+  const maxPixelCount = (maxRgbPixelCount * 3) / Math.max(3, channels);
   if (width * height <= maxPixelCount && Math.max(width, height) <= maxInputSidePixels) return;
   throw new HttpError(
     413,
@@ -42,9 +43,10 @@ export async function encodeImage(image: Uint8Array): Promise<{ content: Buffer;
   const metadata = await sharp(image, { limitInputPixels: false, failOn: "error" })
     .metadata()
     .catch(throwInvalidImageError);
-  assertDecodableSize(metadata);
-  const limitDecoding = metadata.isProgressive ? limitProgressiveDecoding : limitStreamedDecoding;
-  return limitDecoding(async () => {
+  const isBaselineJpeg = metadata.format === "jpeg" && !metadata.isProgressive;
+  const { maxRgbPixelCount, limitConcurrency } = decodingLimits[isBaselineJpeg ? "scaled" : "fullSize"];
+  assertDecodableSize(metadata, maxRgbPixelCount);
+  return limitConcurrency(async () => {
     const content = await resizeToJpeg(image, maxPhotoSidePixels).catch(throwInvalidImageError);
     return { content, thumbnail: await resizeToJpeg(content, thumbnailSidePixels) };
   });
