@@ -17,6 +17,7 @@ import { requireAccess } from "../authorization/scope";
 import type { ServerDependencies } from "../dependencies";
 import type { ServerFeature } from "../feature";
 import { executeHandler } from "./executeHandler";
+import { waitForLargeBodySlot } from "./waitForLargeBodySlot";
 
 const defaultMaxBodyBytes = 1024 * 1024;
 
@@ -80,8 +81,9 @@ export function registerRoutes(
         ...(route.body && { body: route.body })
       },
       // Authorizing here refuses a request before its body is read.
-      async onRequest(request) {
+      async onRequest(request, reply) {
         request.setDecorator("caller", await authorizeRequest(route, request, dependencies));
+        await waitForLargeBodySlot(request, reply);
       },
       async handler(request, reply) {
         const { params, query, body, ip } = request;
