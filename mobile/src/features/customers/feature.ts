@@ -14,7 +14,7 @@ declare module "../../shared/i18n/translation" {
 declare module "../../shared/registry/navigation" {
   interface ScreenParams {
     CustomerList: undefined;
-    CustomerEditor: { id?: string } | undefined;
+    CustomerEditor: { customerAccountId?: string } | undefined;
   }
 }
 
@@ -31,7 +31,7 @@ export const customersFeature: AppFeature = {
     },
     {
       name: "CustomerEditor",
-      path: "admin/customers/edit/:id?",
+      path: "admin/customers/edit/:customerAccountId?",
       access,
       component: lazy(() => import("./screens/CustomerEditorScreen"))
     }

@@ -14,7 +14,7 @@ declare module "../../shared/i18n/translation" {
 declare module "../../shared/registry/navigation" {
   interface ScreenParams {
     PersonList: undefined;
-    PersonEditor: { id?: string } | undefined;
+    PersonEditor: { membershipId?: string } | undefined;
   }
 }
 
@@ -31,7 +31,7 @@ export const membershipsFeature: AppFeature = {
     },
     {
       name: "PersonEditor",
-      path: "admin/people/edit/:id?",
+      path: "admin/people/edit/:membershipId?",
       access,
       component: lazy(() => import("./screens/PersonEditorScreen"))
     }

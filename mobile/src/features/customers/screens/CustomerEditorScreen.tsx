@@ -8,7 +8,7 @@ import CustomerForm from "../components/CustomerForm";
 
 export default function CustomerEditorScreen(): ReactNode {
   const t = useTranslate();
-  const { id } = useScreenParams<"CustomerEditor">();
+  const { customerAccountId: id } = useScreenParams<"CustomerEditor">();
   const query = useCompleteList(customerRoutes.listCustomerAccounts, { query: {} });
   return (
     <QueryScreen title={t("customers.title")} query={query}>

@@ -23,7 +23,7 @@ export default function CustomerListScreen(): ReactNode {
           icon="storefront"
           title={name}
           subtitle={t("customers.jobCount", { count: jobCount })}
-          onPress={() => navigation.navigate("CustomerEditor", { id })}
+          onPress={() => navigation.navigate("CustomerEditor", { customerAccountId: id })}
         />
       )}
       emptyState={

@@ -8,7 +8,7 @@ import PersonForm from "../components/PersonForm";
 
 export default function PersonEditorScreen(): ReactNode {
   const t = useTranslate();
-  const { id } = useScreenParams<"PersonEditor">();
+  const { membershipId: id } = useScreenParams<"PersonEditor">();
   const query = useApiQuery(membershipRoutes.getMembership, id ? { params: { id } } : null, {
     requiresFreshData: true
   });

@@ -48,7 +48,7 @@ export default function PersonListScreen(): ReactNode {
             person.employeeNumber && `#${person.employeeNumber}`
           )}
           accessory={!(person.active && person.openedAt) && <MembershipBadge membership={person} />}
-          onPress={() => navigation.navigate("PersonEditor", { id: person.id })}
+          onPress={() => navigation.navigate("PersonEditor", { membershipId: person.id })}
         />
       )}
       emptyState={
