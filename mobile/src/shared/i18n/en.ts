@@ -16,6 +16,7 @@ export const en = {
   queued: "Queued",
   optionalLabel: "{{label}} (optional)",
   selectedCount: "{{count}} selected",
+  showMore: "Show {{count}} more",
   showPassword: "Show password",
   hidePassword: "Hide password",
   noMatches: "Nothing matches",

@@ -18,6 +18,7 @@ export const es: typeof en = {
   queued: "En cola",
   optionalLabel: "{{label}} (opcional)",
   selectedCount: "{{count}} seleccionados",
+  showMore: "Mostrar {{count}} más",
   showPassword: "Mostrar contraseña",
   hidePassword: "Ocultar contraseña",
   noMatches: "No hay resultados",
