@@ -1,11 +1,11 @@
-import { randomUUID } from "node:crypto";
 import { getClockState } from "@crewpost/core/clock/clockState";
 import { clockRoutes } from "@crewpost/core/clock/routes";
-import { scheduleRoutes } from "@crewpost/core/schedule/routes";
 import { addMilliseconds, hourMs, minuteMs } from "@crewpost/core/time/durations";
+import { postShift } from "../api/createShifts";
 import { type Actor, createActor } from "../api/setUpOrganisation";
 import type { LocalServer } from "../server/startLocalServer";
 import { testLogins } from "../testLogins";
+import { simulateAttendance } from "./simulateAttendance";
 
 const startGranularityMs = 15 * minuteMs;
 
@@ -18,7 +18,7 @@ export async function getDemoActor(server: LocalServer, email: string): Promise<
   return createActor(server, id);
 }
 
-async function createUpcomingShift(server: LocalServer): Promise<void> {
+async function createUpcomingShift(server: LocalServer, admin: Actor): Promise<void> {
   const now = server.clock.getInstant();
   const start = new Date(
     Math.ceil((Date.parse(now) + 10 * minuteMs) / startGranularityMs) * startGranularityMs
@@ -38,19 +38,23 @@ async function createUpcomingShift(server: LocalServer): Promise<void> {
     const wasWorked = shiftStart < now && punches.some((punch) => punch.shiftId === id);
     await server.db
       .updateTable("shifts")
-      .set(wasWorked ? { endAt: now } : { status: "cancelled" })
+      .set(wasWorked ? { endAt: now } : { status: "cancelled", isDetached: true })
       .where("id", "=", id)
       .execute();
   }
-  const admin = await getDemoActor(server, testLogins.admin.email);
-  await admin.call(scheduleRoutes.createShift, {
-    body: { id: randomUUID(), jobId: job.id, employeeId: employee.id, start, end }
-  });
+  await postShift(admin, { jobId: job.id, employeeId: employee.id, start, end });
 }
 
-/** Gives the test employee, unless clocked in, a shift that starts within 25 minutes. Edited demo data may prevent it. */
+/**
+ * Gives the test employee, unless clocked in, a shift that starts within 25 minutes, and puts the rest of the crew to
+ * work. Edited demo data may prevent either.
+ */
 export async function ensureUpcomingShift(server: LocalServer): Promise<void> {
-  await createUpcomingShift(server).catch((error: Error) =>
-    console.warn(`The upcoming demo shift was not created: ${error.message}`)
-  );
+  try {
+    const admin = await getDemoActor(server, testLogins.admin.email);
+    await createUpcomingShift(server, admin);
+    await simulateAttendance(server, admin);
+  } catch (error) {
+    console.warn(`The demo's current shifts were not updated: ${(error as Error).message}`);
+  }
 }

@@ -1,8 +1,10 @@
 import { advanceAttendance, isUnattended } from "@crewpost/core/attendance/liveAttendance";
 import { attendanceRoutes } from "@crewpost/core/attendance/routes";
 import type { AttendanceRecord, JobAttendance } from "@crewpost/core/attendance/schemas";
+import { useStore } from "zustand";
 import { type ApiQuery, usePagedList } from "../../../shared/api/useApiQuery";
 import { useNow } from "../../../shared/device/useNow";
+import { useServices } from "../../../shared/services";
 
 export interface LiveAttendance {
   query: ApiQuery<unknown> & { loadNextPage(): void };
@@ -17,7 +19,13 @@ export interface LiveAttendance {
 /** Attendance at one job, or at all in scope. The socket refetches it, and the device's clock advances it in between. */
 export function useAttendance(jobId?: string): LiveAttendance {
   const query = usePagedList(attendanceRoutes.listAttendance, { query: { jobId } });
-  const now = useNow();
+  const deviceNow = useNow();
+  const isLive = useStore(
+    useServices().connection.store,
+    (state) => state.hasNetwork && state.isApiReachable
+  );
+  // Without a connection no punch can be heard of, so advancing would report everyone who is due as absent.
+  const now = isLive ? deviceNow : new Date(query.dataUpdatedAt).toISOString();
   const jobs = advanceAttendance(query.data?.items ?? [], now);
   const rows = jobs.flatMap((job) => job.records.map((record) => ({ job, record })));
   const presentRows = rows.filter(
