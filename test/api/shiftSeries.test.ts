@@ -200,7 +200,7 @@ describe("a change to this and the following shifts", () => {
     await extendSeries(buildInstant("12:00", 30));
     expect(await listAllShifts()).toEqual(["01-13 09:00 Ana"]);
     await updateFollowing((await listWeek("2027-01-11"))[0], {});
-    expect(await listAllShifts()).toHaveLength(8);
+    expect(await listAllShifts()).toHaveLength(9);
   });
 });
 
@@ -222,7 +222,7 @@ test("archiving a job cancels its future shifts, ends its series and tells the e
   await fixture.createShift(ana, "08:00", "16:00");
   await createSeries();
   await fixture.takePushes(ana);
-  await fixture.admin.call(jobRoutes.setJobArchived, { params: { id: job.id }, body: { archived: true } });
+  await fixture.admin.call(jobRoutes.archiveJob, { params: { id: job.id } });
   await extendSeries(buildInstant("12:00", 30));
   expect(await listAllShifts()).toEqual(["01-12 08:00 Ana"]);
   expect(await fixture.takePushes(ana)).toEqual([expect.stringMatching(/^Shifts taken off your schedule/)]);

@@ -97,6 +97,8 @@ export async function acceptOffer(context: MemberContext, id: string): Promise<R
       `shift ${shift.id} has started or has changed since offer ${id}`
     );
 
+  // The caller may have been deactivated while waiting for the lock.
+  await requireAssignableEmployees(context, [member.id]);
   await applyShiftChanges(context, [
     buildEdit(shift, { employeeId: member.id, status: "covered", isDetached: true })
   ]);

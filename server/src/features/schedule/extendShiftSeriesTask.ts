@@ -34,6 +34,19 @@ async function extendSeriesBatch(db: Db, orgId: string, now: string): Promise<St
     .limit(batchSize)
     .execute();
   if (dueSeries.length === 0) return null;
+  // This precedes the overlap check, which counts the dates after generatedThrough as booked.
+  await db
+    .updateTable("shiftSeries")
+    .from("jobs")
+    .set({ generatedThrough: buildHorizonExpression(now) })
+    .whereRef("jobs.id", "=", "shiftSeries.jobId")
+    .where(
+      isAnyOf(
+        "shiftSeries.id",
+        dueSeries.map(({ id }) => id)
+      )
+    )
+    .execute();
 
   const plannedShifts = dueSeries.flatMap((series) =>
     buildSeriesShifts(
@@ -47,18 +60,6 @@ async function extendSeriesBatch(db: Db, orgId: string, now: string): Promise<St
     overlappingShifts.has(shift) ? buildEdit(shift, { employeeId: null }).current : shift
   );
   await insertShifts(db, orgId, shifts);
-  await db
-    .updateTable("shiftSeries")
-    .from("jobs")
-    .set({ generatedThrough: buildHorizonExpression(now) })
-    .whereRef("jobs.id", "=", "shiftSeries.jobId")
-    .where(
-      isAnyOf(
-        "shiftSeries.id",
-        dueSeries.map(({ id }) => id)
-      )
-    )
-    .execute();
   return shifts;
 }
 
