@@ -54,6 +54,40 @@ test("acceptance 5: with tickets.billable alone, lines of 2 × 37.50 and 1 × 0.
   await expectTickets(actor, [{ total: "75.10", status: "draft" }]);
 });
 
+test("acceptance 6: the customer signs a completed ticket from Site, and it becomes read-only", async ({
+  organisation,
+  job,
+  employee,
+  ticket,
+  inputs,
+  openApp
+}) => {
+  await employee.call(ticketRoutes.editTicket, inputs.buildEdit(ticket.id, { action: "complete" }));
+  const { page: employeePage } = await openApp({ actor: employee, path: `tickets/${ticket.id}` });
+  await expect(getCheckbox(employeePage, "Mop")).toBeEnabled();
+
+  const { customerAccountId } = job;
+  const customer = await organisation.createMember("customer", {
+    customerAccountId,
+    grants: ["tickets.edit"]
+  });
+  const { page } = await openApp({ actor: customer });
+  await expect(getText(page, "Needs your signature")).toBeVisible();
+  await getButton(page, /Strip and wax/).click();
+  await getButton(page, "Sign ticket").click();
+  await expect(getText(page, /accept the charge of \$75\.00/)).toBeVisible();
+  await drawOnSignaturePad(page);
+  await getButton(page, "Sign").click();
+  await expectTickets(employee, [{ status: "signed", signature: { signerId: customer.id } }]);
+  await getButton(page, "Back").click();
+  await expect(page.getByRole("tab", { name: "Site" })).toBeVisible();
+  await expect(getText(page, "Needs your signature")).toBeHidden();
+
+  await expect(getText(employeePage, "Signed")).toBeVisible();
+  await expect(getCheckbox(employeePage, "Mop")).toBeDisabled();
+  await expect(getButton(employeePage, /Edit ticket|Choose photos|Cancel ticket|Reopen/)).toHaveCount(0);
+});
+
 test("a ticket is written, completed and signed offline across restarts, and then gets its number", async ({
   employee,
   openApp

@@ -1,0 +1,5 @@
+export const en = {
+  title: "Needs your signature",
+  subtitle: "Review the work, then sign.",
+  showMore: "Show {{count}} more"
+};

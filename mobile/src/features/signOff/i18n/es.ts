@@ -1,0 +1,7 @@
+import type { en } from "./en";
+
+export const es: typeof en = {
+  title: "Necesita tu firma",
+  subtitle: "Revisa el trabajo y luego firma.",
+  showMore: "Mostrar {{count}} más"
+};
