@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 import { clockRoutes } from "@crewpost/core/clock/routes";
 import { customerRoutes } from "@crewpost/core/customers/routes";
 import { setUpOrganisation } from "@crewpost/dev/api/setUpOrganisation";
+import { createSimulatedPhone } from "@crewpost/dev/simulation/createSimulatedPhone";
 import { punchWrite } from "@crewpost/mobile/src/features/clock/api/punchWrite";
 import { StorageError } from "@crewpost/mobile/src/shared/api/errors";
 import { afterEach, beforeEach, expect, test } from "vitest";
-import { createSimulatedPhone } from "../support/createSimulatedPhone";
 import { registerTestServer } from "../support/registerTestServer";
 
 const server = registerTestServer();

@@ -14,6 +14,10 @@ declare module "../../shared/i18n/translation" {
 export const signOffFeature: AppFeature = {
   translations: { signOff: { en, es } },
   sections: [
-    defineSection("site", { order: 0, access: allowCustomers("tickets.edit", "inspections.perform"), component: SignOffCard })
+    defineSection("site", {
+      order: 0,
+      access: allowCustomers("tickets.edit", "inspections.perform"),
+      component: SignOffCard
+    })
   ]
 };

@@ -9,7 +9,12 @@ import { formatTicketName } from "../i18n/formatTicket";
 const route = ticketRoutes.listTickets;
 
 /** The completed tickets, newest first. Empty for a member without the grant. */
-export function useTicketsAwaitingSignature(): { id: string; title: string; subtitle: string; open(): void }[] {
+export function useTicketsAwaitingSignature(): {
+  id: string;
+  title: string;
+  subtitle: string;
+  open(): void;
+}[] {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const query = useApiQuery(route, useHasAccess(route.access) ? { query: { status: "completed" } } : null);
@@ -18,7 +23,11 @@ export function useTicketsAwaitingSignature(): { id: string; title: string; subt
   return tickets.map((ticket) => ({
     id: ticket.id,
     title: ticket.title,
-    subtitle: joinDetails(formatTicketName(ticket, t), ticket.jobName, ticket.billable && formatMoney(ticket.total)),
+    subtitle: joinDetails(
+      formatTicketName(ticket, t),
+      ticket.jobName,
+      ticket.billable && formatMoney(ticket.total)
+    ),
     open: () => navigation.navigate("Ticket", { ticketId: ticket.id })
   }));
 }

@@ -1,0 +1,63 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import type { AxiosResponse } from "axios";
+import type { RandomSource } from "./createRandomSource";
+import type { RequestInterceptor } from "./createSimulatedPhone";
+import type { ServerCluster } from "./startServerCluster";
+
+const faultProbability = 0.06;
+const maxDelayMs = 1500;
+
+export interface NetworkFaultCounts {
+  /** Only those of a committed write. */
+  droppedResponses: number;
+  duplicatedRequests: number;
+  delayedRequests: number;
+}
+
+export interface FaultyNetwork {
+  interceptRequest: RequestInterceptor;
+  faultCounts: NetworkFaultCounts;
+  responseCountsByStatus: Record<number, number>;
+  /** Resolves when every request has ended, including those that no phone waits for. */
+  waitForRequests(): Promise<unknown>;
+}
+
+export function createFaultyNetwork(cluster: ServerCluster, getRandom: RandomSource): FaultyNetwork {
+  const faultCounts = { droppedResponses: 0, duplicatedRequests: 0, delayedRequests: 0 };
+  const responseCountsByStatus: Record<number, number> = {};
+  const requests: Promise<void>[] = [];
+
+  function injectFault(kind: keyof NetworkFaultCounts): boolean {
+    const isInjected = getRandom() < faultProbability;
+    if (isInjected) faultCounts[kind]++;
+    return isInjected;
+  }
+
+  function countResponse({ status }: AxiosResponse): void {
+    responseCountsByStatus[status] = (responseCountsByStatus[status] ?? 0) + 1;
+  }
+
+  return {
+    faultCounts,
+    responseCountsByStatus,
+    waitForRequests: () => Promise.all(requests),
+    async interceptRequest(_config, sendRequest) {
+      function deliverRequest(delayMs: number): Promise<AxiosResponse> {
+        const response = sleep(delayMs).then(() => sendRequest(cluster.selectUrl(getRandom())));
+        requests.push(response.then(countResponse, () => undefined));
+        return response;
+      }
+
+      // Half of the copies race the original. The others arrive among the phone's later writes.
+      if (injectFault("duplicatedRequests"))
+        void deliverRequest(getRandom() < 0.5 ? 0 : getRandom() * maxDelayMs);
+      if (injectFault("delayedRequests")) {
+        void deliverRequest(getRandom() * maxDelayMs);
+        throw new Error("request timed out before it was delivered");
+      }
+      const response = await deliverRequest(0);
+      if (response.status < 300 && injectFault("droppedResponses")) throw new Error("response was dropped");
+      return response;
+    }
+  };
+}
