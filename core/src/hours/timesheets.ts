@@ -1,0 +1,55 @@
+import { calculateOvertimeSeconds, sumPaidSeconds } from "./paidTime";
+import type { TimesheetListItem, TimesheetRow } from "./schemas";
+import { isInDateRange, type TimeRecords } from "./timeRecords";
+import type { Workweek } from "./workweeks";
+
+/** Tells whether the reader may see more than the times of work at a job. */
+export type JobFilter = (jobId: string) => boolean;
+
+/** Of other jobs, keeps only the times of entries. */
+export function redactRows(rows: readonly TimesheetRow[], isJobVisible: JobFilter): TimesheetRow[] {
+  return rows.flatMap((row) => {
+    if (row.jobId && isJobVisible(row.jobId)) return row;
+    if (row.kind !== "entry") return [];
+    return {
+      ...row,
+      jobId: null,
+      jobName: null,
+      status: null,
+      exceptions: [],
+      isLocked: false,
+      lastReview: null
+    };
+  });
+}
+
+export function isOpenEntry({ kind, end }: TimesheetRow): boolean {
+  return kind === "entry" && end === null;
+}
+
+/** Besides the rows of its dates, a workweek lists every entry that has paid time in it or is open during it. */
+function isRowInWorkweek(row: TimesheetRow, workweek: Workweek, now: string): boolean {
+  if (isInDateRange(row.date, workweek)) return true;
+  return row.kind === "entry" && row.start < workweek.end && (row.paidUntil ?? now) > workweek.start;
+}
+
+/** `rows` are all of one employee's rows around the workweek, at every job. */
+export function buildTimesheet(
+  employee: TimeRecords["employee"],
+  rows: readonly TimesheetRow[],
+  workweek: Workweek,
+  now: string
+): TimesheetListItem {
+  const paidSeconds = sumPaidSeconds(rows, workweek);
+  return {
+    employeeId: employee.id,
+    employeeName: employee.name,
+    employeeNumber: employee.employeeNumber,
+    weekStart: workweek.from,
+    start: workweek.start,
+    end: workweek.end,
+    paidSeconds,
+    overtimeSeconds: calculateOvertimeSeconds(paidSeconds),
+    rows: rows.filter((row) => isRowInWorkweek(row, workweek, now))
+  };
+}
