@@ -1,0 +1,62 @@
+import type { TimesheetListItem } from "@crewpost/core/hours/schemas";
+import type { TimeRecords } from "@crewpost/core/hours/timeRecords";
+import { buildTimesheetRows } from "@crewpost/core/hours/timesheetRows";
+import { buildTimesheet } from "@crewpost/core/hours/timesheets";
+import type { PayPeriod } from "@crewpost/core/hours/workweeks";
+import { getJobInScope } from "../../shared/authorization/scope";
+import type { MemberContext } from "../../shared/http/bindRoute";
+import { loadTimeRecords } from "./loadTimeRecords";
+import { type Employee, selectEmployees } from "./timekeepingScope";
+
+/** Bounds the memory that a request holds, and how long it occupies the event loop at a time. */
+export const employeeBatchSize = 100;
+
+export interface TimesheetSelection {
+  period: PayPeriod;
+  /** Null stands for every job. */
+  jobIds: string[] | null;
+}
+
+export interface EmployeeTimesheets {
+  records: TimeRecords;
+  /** One for each workweek. The totals cover every job, and the rows only the selected ones. */
+  timesheets: TimesheetListItem[];
+}
+
+/** The member's jobs, narrowed to `jobId` if it is given. */
+export async function resolveJobIds(
+  { db, member }: MemberContext,
+  jobId: string | undefined
+): Promise<string[] | null> {
+  return jobId ? [(await getJobInScope(db, member, jobId)).id] : member.jobIds;
+}
+
+/** Leaves out the employees who have no row at the selected jobs. */
+export async function loadTimesheets(
+  { db, now }: MemberContext,
+  employees: readonly Employee[],
+  { period, jobIds }: TimesheetSelection
+): Promise<EmployeeTimesheets[]> {
+  const selectedJobIds = jobIds && new Set<string | null>(jobIds);
+  return (await loadTimeRecords(db, employees, period)).flatMap((records) => {
+    const rows = buildTimesheetRows(records, now);
+    const timesheets = period.workweeks.map((workweek) => {
+      const timesheet = buildTimesheet(records.employee, rows, workweek, now);
+      return { ...timesheet, rows: timesheet.rows.filter(({ jobId }) => selectedJobIds?.has(jobId) ?? true) };
+    });
+    return timesheets.some((timesheet) => timesheet.rows.length > 0) ? { records, timesheets } : [];
+  });
+}
+
+/** Yields the timesheets of everyone at the selected jobs, by name, one batch at a time. */
+export async function* iterateTimesheets(
+  context: MemberContext,
+  selection: TimesheetSelection
+): AsyncGenerator<EmployeeTimesheets[]> {
+  const employees = await selectEmployees(context.db, context.member, selection.period, selection.jobIds)
+    .orderBy("sortName")
+    .orderBy("id")
+    .execute();
+  for (let index = 0; index < employees.length; index += employeeBatchSize)
+    yield await loadTimesheets(context, employees.slice(index, index + employeeBatchSize), selection);
+}
