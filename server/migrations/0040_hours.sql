@@ -1,5 +1,7 @@
 -- Finds the people who punched at a job without being assigned to it.
 create index on punches (job_id, at);
+-- Finds the punches that a wrong phone clock dated outside the week in which they arrived.
+create index on punches (employee_id, received_at) where 'clock_skew' = any(flags);
 
 create type time_action as enum (
   'added', 'edited', 'voided', 'used', 'dismissed', 'accepted_after_edit', 'approved', 'reopened');

@@ -145,6 +145,20 @@ test("a queued punch from a slow clock is offered its corrected time", async () 
   expect((await fixture.getDay("2027-01-20")).punches).toMatchObject([{ correctedAt: null }]);
 });
 
+test("an entry that a reset phone clock dated years back is listed in the week it arrived", async () => {
+  await fixture.recordEntry("2001-01-01T12:00Z", "2001-01-01T16:00Z", { sentAt: "2001-01-01T17:00:00Z" });
+  expect(await fixture.getTimesheet("2027-01-18")).toMatchObject({
+    paidSeconds: 0,
+    rows: [{ date: "2001-01-01", exceptions: ["clock_skew"] }]
+  });
+  const { punches } = await fixture.getDay("2001-01-01");
+  await fixture.sendChange(punches.map(({ id, correctedAt }) => buildEdit(id, correctedAt)));
+  expect(await fixture.getTimesheet("2027-01-18")).toMatchObject({
+    paidSeconds: 14_400,
+    rows: [{ start: "2027-01-20T13:00:00.000Z" }]
+  });
+});
+
 test("of a punch and an added clock-in at the same moment, exactly one is accepted", async () => {
   for (const day of [11, 12, 13, 14, 15, 16]) {
     await Promise.all([

@@ -15,32 +15,37 @@ interface EntryValues {
   newBreak?: Interval | null;
 }
 
+type NewPunchIds = Record<"in" | "out" | "breakOut" | "breakIn", string>;
+
+/** Ids for the punches that `buildEntryOperations` may add. */
+export function generatePunchIds(generateId: () => string): NewPunchIds {
+  return { in: generateId(), out: generateId(), breakOut: generateId(), breakIn: generateId() };
+}
+
 /** The operations that give `entry` the values, or that add an entry if there is none. */
 export function buildEntryOperations(
   entry: TimeEntry<EntryPunch> | undefined,
   { jobId, inAt, outAt, outReason, newBreak }: EntryValues,
-  generateId: () => string
+  newIds: NewPunchIds
 ): PunchOperation[] {
-  function setPunch(
-    type: Punch["type"],
-    punch: EntryPunch | null | undefined,
-    at: string | null,
-    reason?: OutReason
-  ): PunchOperation[] {
-    if (!punch)
-      return at ? [{ action: "add", punchId: generateId(), type, jobId, at, outReason: reason }] : [];
-    const isChanged =
-      (at && at !== punch.at) || jobId !== punch.jobId || (reason && reason !== punch.outReason);
-    return isChanged
-      ? [{ action: "edit", punchId: punch.id, jobId, at: at ?? punch.at, outReason: reason }]
-      : [];
+  const operations: PunchOperation[] = [];
+
+  function addPunch(punchId: string, type: Punch["type"], at: string | null, reason?: OutReason): void {
+    if (at) operations.push({ action: "add", punchId, type, jobId, at, outReason: reason });
   }
 
-  return [
-    ...setPunch("in", entry?.inPunch, inAt),
-    ...(newBreak
-      ? [...setPunch("out", null, newBreak.start, "break"), ...setPunch("in", null, newBreak.end)]
-      : []),
-    ...setPunch("out", entry?.outPunch, outAt, outReason)
-  ];
+  function editPunch(punch: EntryPunch, at: string, reason?: OutReason): void {
+    if (at !== punch.at || jobId !== punch.jobId || (reason && reason !== punch.outReason))
+      operations.push({ action: "edit", punchId: punch.id, jobId, at, outReason: reason });
+  }
+
+  if (entry) editPunch(entry.inPunch, inAt ?? entry.inPunch.at);
+  else addPunch(newIds.in, "in", inAt);
+  if (newBreak) {
+    addPunch(newIds.breakOut, "out", newBreak.start, "break");
+    addPunch(newIds.breakIn, "in", newBreak.end);
+  }
+  if (entry?.outPunch) editPunch(entry.outPunch, outAt ?? entry.outPunch.at, outReason);
+  else addPunch(newIds.out, "out", outAt, outReason);
+  return operations;
 }

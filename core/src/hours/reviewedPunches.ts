@@ -20,7 +20,7 @@ export function getCorrectedTime(punch: Punch): string | null {
 }
 
 export function buildReviewedPunch(punch: Punch, events: readonly TimeEvent[]): ReviewedPunch {
-  const lastEdit = findLastEdit(events, [punch.id]);
+  const lastEdit = findLastEdit(events, [punch]);
   return {
     ...punch,
     editedBy: lastEdit?.actorId ?? null,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { clockJobSchema, punchSchema } from "../clock/schemas";
-import { dateSchema, idSchema, instantSchema } from "../values/fields";
+import { idSchema, instantSchema } from "../values/fields";
 
 export const timeExceptions = [
   "missing_out",
@@ -27,7 +27,7 @@ const timesheetRowSchema = z.object({
   /** The id of the entry's `in`, the conflicting punch, the shift or the correction. */
   id: idSchema,
   kind: z.enum(["entry", "conflict", "no_punch", "correction"]),
-  date: dateSchema,
+  date: z.iso.date(),
   jobId: idSchema.nullable(),
   jobName: z.string().nullable(),
   timezone: z.string(),
@@ -41,6 +41,8 @@ const timesheetRowSchema = z.object({
   /** Those that no supervisor has reviewed. */
   exceptions: z.array(z.enum(timeExceptions)),
   isLocked: z.boolean(),
+  /** When an unreviewed punch with `clock_skew` arrived. Its `date` may be years out. */
+  skewReceivedAt: instantSchema.nullable(),
   lastReview: z.object({ actorName: z.string(), reason: z.string().nullable() }).nullable()
 });
 export type TimesheetRow = z.output<typeof timesheetRowSchema>;
@@ -54,7 +56,7 @@ export const timeCorrectionSchema = z.object({
   timezone: z.string(),
   /** Null asks for a missed entry. */
   entryId: idSchema.nullable(),
-  date: dateSchema,
+  date: z.iso.date(),
   /** Null leaves that time as it is. */
   inAt: instantSchema.nullable(),
   outAt: instantSchema.nullable(),
@@ -104,9 +106,9 @@ const timeReportSchema = z.object({
 });
 
 export const timesheetSchema = timeReportSchema.extend({
-  weekStart: dateSchema,
-  start: instantSchema,
-  end: instantSchema,
+  weekStart: z.iso.date(),
+  start: z.iso.datetime(),
+  end: z.iso.datetime(),
   paidSeconds: z.number(),
   overtimeSeconds: z.number()
 });
@@ -131,7 +133,7 @@ export const listedEntrySchema = z.object({
   id: idSchema,
   jobId: idSchema.nullable(),
   shiftId: idSchema.nullable(),
-  date: dateSchema,
+  date: z.iso.date(),
   inPunch: listedPunchSchema,
   outPunch: listedPunchSchema.nullable(),
   /** Null while the entry is open. It excludes a paid gap after the entry. */
@@ -140,7 +142,7 @@ export const listedEntrySchema = z.object({
 export type ListedEntry = z.output<typeof listedEntrySchema>;
 
 export const timesheetDaySchema = timeReportSchema.extend({
-  date: dateSchema,
+  date: z.iso.date(),
   /** The punches of `rows` that are in the reader's scope, and their jobs. */
   punches: z.array(reviewedPunchSchema),
   jobs: z.array(clockJobSchema),

@@ -68,9 +68,11 @@ export function isEditAction(action: TimeAction): boolean {
 
 export function findLastEdit(
   events: readonly TimeEvent[],
-  punchIds: readonly string[]
+  punches: readonly RecordedPunch[]
 ): TimeEvent | undefined {
-  return events.filter(({ action, punchId }) => isEditAction(action) && punchIds.includes(punchId)).at(-1);
+  return events
+    .filter(({ action, punchId }) => isEditAction(action) && punches.some(({ id }) => id === punchId))
+    .at(-1);
 }
 
 /** Nobody but an admin edits or approves their own time. */

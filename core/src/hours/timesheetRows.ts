@@ -20,6 +20,10 @@ function locateRow(
   return { date: getLocalDate(start, timezone), jobId, jobName: name, timezone, start };
 }
 
+function getSkewReceivedAt(punches: readonly RecordedPunch[]): string | null {
+  return punches.find(({ flags }) => flags.includes("clock_skew"))?.receivedAt ?? null;
+}
+
 function buildEntryRow(
   entry: Entry,
   nextInPunch: RecordedPunch | undefined,
@@ -37,7 +41,7 @@ function buildEntryRow(
   const gapReason = isContinued && outPunch.outReason !== "end_of_shift" ? outPunch.outReason : null;
   // During a break or travel the paid time is not final yet.
   const isOpen = !outPunch || (gapReason !== null && !nextInPunch);
-  const punchIds = listEntryPunches([entry]).map(({ id }) => id);
+  const punches = listEntryPunches([entry]);
   return {
     id: inPunch.id,
     kind: "entry",
@@ -48,7 +52,8 @@ function buildEntryRow(
     status: exceptions.length > 0 ? "exception" : isLocked ? "approved" : isOpen ? "open" : "ready",
     exceptions,
     isLocked,
-    lastReview: findLastEdit(records.events, punchIds) ?? null
+    skewReceivedAt: isLocked ? null : getSkewReceivedAt(punches),
+    lastReview: findLastEdit(records.events, punches) ?? null
   };
 }
 
@@ -67,6 +72,7 @@ function buildExceptionRow(
     status: "exception",
     exceptions: [kind],
     isLocked: false,
+    skewReceivedAt: null,
     lastReview: null
   };
 }
@@ -75,7 +81,8 @@ function buildExceptionRow(
 function buildConflictRows(records: TimeRecords, entryRows: readonly TimesheetRow[]): TimesheetRow[] {
   return records.punches
     .filter(({ status }) => status === "conflict")
-    .map(({ id, jobId, at }) => {
+    .map((punch) => {
+      const { id, jobId, at } = punch;
       const row = buildExceptionRow(records, "conflict", { id, jobId, start: at, end: null });
       const nearbyRow = entryRows.find(
         ({ start, end }) =>
@@ -83,7 +90,7 @@ function buildConflictRows(records: TimeRecords, entryRows: readonly TimesheetRo
           getElapsedMs(end ?? at, at) <= maxGapMs &&
           getElapsedMs(start, at) < dayMs
       );
-      return { ...row, date: nearbyRow?.date ?? row.date };
+      return { ...row, date: nearbyRow?.date ?? row.date, skewReceivedAt: getSkewReceivedAt([punch]) };
     });
 }
 

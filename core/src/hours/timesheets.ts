@@ -18,6 +18,7 @@ export function redactRows(rows: readonly TimesheetRow[], isJobVisible: JobFilte
       status: null,
       exceptions: [],
       isLocked: false,
+      skewReceivedAt: null,
       lastReview: null
     };
   });
@@ -27,9 +28,14 @@ export function isOpenEntry({ kind, end }: TimesheetRow): boolean {
   return kind === "entry" && end === null;
 }
 
-/** Besides the rows of its dates, a workweek lists every entry that has paid time in it or is open during it. */
+/**
+ * Besides the rows of its dates, a workweek lists every entry that has paid time in it or is open during it, and the
+ * punches that arrived in it from a wrong clock, whose own dates nobody may ever look at.
+ */
 function isRowInWorkweek(row: TimesheetRow, workweek: Workweek, now: string): boolean {
-  if (isInDateRange(row.date, workweek)) return true;
+  const { date, skewReceivedAt } = row;
+  if (isInDateRange(date, workweek)) return true;
+  if (skewReceivedAt && skewReceivedAt >= workweek.start && skewReceivedAt < workweek.end) return true;
   return row.kind === "entry" && row.start < workweek.end && (row.paidUntil ?? now) > workweek.start;
 }
 

@@ -17,9 +17,9 @@ export const typedTimesSchema = z.object({
   breakEndTime: optionalTimeSchema
 });
 type TypedTimes = z.output<typeof typedTimesSchema>;
-export type TypedTimesInput = z.input<typeof typedTimesSchema>;
+type TypedTimesInput = z.input<typeof typedTimesSchema>;
 
-interface OriginalTimes {
+export interface OriginalTimes {
   start: string;
   end: string | null;
 }
@@ -75,7 +75,6 @@ export function validateTypedTimes(
   const resolvedTimes = resolveTypedTimes(times, timeZone, original);
   const { inAt, outAt, newBreak } = resolvedTimes;
   if (inAt > now) addIssue("inTime", "in_the_future");
-  if (original?.end && !outAt) addIssue("outTime", "required");
   if (outAt && outAt > now) addIssue("outTime", "in_the_future");
   if (outAt && outAt <= inAt) addIssue("outTime", "out_before_in");
   if (!newBreak && (times.breakStartTime || times.breakEndTime))

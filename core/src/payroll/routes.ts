@@ -1,6 +1,13 @@
 import { defineRoute, fileResponseSchema } from "../api/route";
 import { workweekRangeSchema } from "../hours/inputSchemas";
 import { timeManagerAccess } from "../hours/routes";
+import type { DateRange } from "../hours/timeRecords";
+
+export type PayrollFileKind = "totals" | "detail";
+
+export function buildPayrollFileName(kind: PayrollFileKind, { from, to }: DateRange): string {
+  return `payroll-${kind}-${from}-to-${to}.csv`;
+}
 
 export const payrollRoutes = {
   exportTotals: defineRoute({

@@ -3,7 +3,7 @@ import { createFieldError, createNotFoundError, HttpError } from "@crewpost/core
 import type { Page } from "@crewpost/core/api/list";
 import { exceedsSkewThreshold } from "@crewpost/core/clock/clockOffset";
 import { listAcceptedEntries } from "@crewpost/core/clock/timeEntries";
-import { buildEntryOperations } from "@crewpost/core/hours/entryOperations";
+import { buildEntryOperations, generatePunchIds } from "@crewpost/core/hours/entryOperations";
 import { type hoursRoutes, timeReviewTopic } from "@crewpost/core/hours/routes";
 import type { TimeCorrection } from "@crewpost/core/hours/schemas";
 import { canManageTimeOf } from "@crewpost/core/hours/timeRecords";
@@ -98,7 +98,7 @@ async function applyCorrection(
   if (!entry && !(inAt && outAt))
     throw new HttpError(409, "entry_voided", `entry ${entryId} of correction ${id} has been voided`);
   const jobId = entry?.inPunch.jobId ?? correction.jobId;
-  const operations = buildEntryOperations(entry, { jobId, inAt, outAt }, randomUUID);
+  const operations = buildEntryOperations(entry, { jobId, inAt, outAt }, generatePunchIds(randomUUID));
   if (operations.length > 0)
     await changePunches(context, { id: randomUUID(), employeeId, reason, operations });
 }

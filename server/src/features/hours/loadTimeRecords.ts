@@ -12,7 +12,8 @@ type Timeline = Pick<TimeRecords, "punches" | "shifts" | "events" | "shiftReview
 /**
  * One statement, so that punches and approvals come from one snapshot. The punches run from the last `in` before the
  * range to the third punch after it, which completes the entries and gaps at both ends however long they are. The
- * extra day holds the conflicts that are listed under the date of a night entry.
+ * extra day holds the conflicts that are listed under the date of a night entry. A punch that arrived in the range
+ * from a wrong clock extends it backwards; `min(at)` would look for one by walking the employee's whole history.
  */
 async function loadTimelines(db: Db, employeeIds: readonly string[], range: DateRange): Promise<Timeline[]> {
   const { start, end } = getWidestInterval(range);
@@ -28,6 +29,9 @@ async function loadTimelines(db: Db, employeeIds: readonly string[], range: Date
         from shift_reviews where shift_id = any(shift_list.ids) and employee_id = employee.id) review) as "shiftReviews"
     from unnest(${employeeIds}::uuid[]) with ordinality as employee (id, position),
       lateral (
+        select (array_agg(at order by at))[1] as first_at from punches
+        where employee_id = employee.id and 'clock_skew' = any(flags) and received_at between ${start} and ${end}) skew,
+      lateral (
         select json_agg(punch) as items, array_agg(id) as ids, min(at)::timestamptz as first_at from (
           select id, job_id as "jobId", shift_id as "shiftId", entry_id as "entryId", type, out_reason as "outReason",
             status, out_of_scope as "outOfScope", flags, format_instant(at) as at,
@@ -35,7 +39,7 @@ async function loadTimelines(db: Db, employeeIds: readonly string[], range: Date
           from punches
           where employee_id = employee.id
             and at >= coalesce((select at from punches
-              where employee_id = employee.id and status = 'accepted' and type = 'in' and at < ${start}
+              where employee_id = employee.id and status = 'accepted' and type = 'in' and at < least(${start}, skew.first_at)
               order by at desc limit 1), '-infinity')
             and at <= coalesce((select at from punches
               where employee_id = employee.id and status = 'accepted' and at > ${end}::timestamptz + interval '24 hours'

@@ -1,6 +1,6 @@
 import { HttpError } from "@crewpost/core/api/errors";
 import { getPayPeriod } from "@crewpost/core/hours/workweeks";
-import { payrollRoutes } from "@crewpost/core/payroll/routes";
+import { buildPayrollFileName, payrollRoutes } from "@crewpost/core/payroll/routes";
 import { createCsvFile, type CsvRow } from "../../shared/csv/createCsvFile";
 import type { ServerFeature } from "../../shared/feature";
 import { bindRoute } from "../../shared/http/bindRoute";
@@ -29,7 +29,7 @@ export const payrollFeature: ServerFeature = {
       const period = getPayPeriod(query, member.organisation);
       const batches = iterateTimesheets(context, { period, jobIds: null });
       return createCsvFile(
-        `payroll-totals-${period.from}-to-${period.to}.csv`,
+        buildPayrollFileName("totals", period),
         totalsHeader,
         generateRows(batches, (employeeTimesheets) => [buildTotalsRow(employeeTimesheets, period)])
       );
@@ -40,7 +40,7 @@ export const payrollFeature: ServerFeature = {
       const period = getPayPeriod(query, member.organisation);
       const batches = iterateTimesheets(context, { period, jobIds: member.jobIds });
       return createCsvFile(
-        `payroll-detail-${period.from}-to-${period.to}.csv`,
+        buildPayrollFileName("detail", period),
         detailHeader,
         generateRows(batches, buildDetailRows)
       );
