@@ -1,3 +1,42 @@
+import { payrollRoutes } from "@crewpost/core/payroll/routes";
+import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
+import { defineMenuLink } from "../../shared/registry/defineMenuLink";
+import { en } from "./i18n/en";
+import { es } from "./i18n/es";
 
-export const payrollFeature: AppFeature = {};
+declare module "../../shared/i18n/translation" {
+  interface Catalogues {
+    payroll: typeof en;
+  }
+}
+
+declare module "../../shared/registry/navigation" {
+  interface ScreenParams {
+    PayrollExport: { date?: string } | undefined;
+  }
+}
+
+const { access } = payrollRoutes.exportDetail;
+
+export const payrollFeature: AppFeature = {
+  translations: { payroll: { en, es } },
+  screens: [
+    {
+      name: "PayrollExport",
+      path: "payroll",
+      access,
+      component: lazy(() => import("./screens/PayrollExportScreen"))
+    }
+  ],
+  sections: [
+    defineMenuLink("people", {
+      order: 35,
+      access,
+      screen: "PayrollExport",
+      icon: "file-download",
+      titleKey: "payroll.title",
+      subtitleKey: "payroll.subtitle"
+    })
+  ]
+};
