@@ -1,4 +1,4 @@
-import { maxGapMs } from "../clock/clockState";
+import { getMissingOutDeadline, maxGapMs } from "../clock/clockState";
 import { listAcceptedEntries, listEntryPunches, type TimeEntry } from "../clock/timeEntries";
 import { mergeTouchingShifts, type ShiftBlock } from "../schedule/shiftMatching";
 import { compareInstants, dayMs, getElapsedMs } from "../time/durations";
@@ -94,21 +94,20 @@ function buildConflictRows(records: TimeRecords, entryRows: readonly TimesheetRo
     });
 }
 
-/** An entry that began over 2 hours early belongs to no shift, yet shows that the shift was worked. */
-function isShiftWorked(block: ShiftBlock, entries: readonly Entry[]): boolean {
-  return entries.some(({ inPunch, outPunch }) =>
-    inPunch.shiftId
-      ? block.shiftIds.includes(inPunch.shiftId)
-      : inPunch.jobId === block.jobId &&
+/** Someone who came hours early, or stayed on from an earlier shift, works a shift without a punch of its own. */
+function isShiftWorked(block: ShiftBlock, entries: readonly Entry[], { shifts }: TimeRecords): boolean {
+  return entries.some(
+    ({ inPunch, outPunch }) =>
+      block.shiftIds.some((id) => id === inPunch.shiftId) ||
+      (inPunch.jobId === block.jobId &&
         inPunch.at < block.end &&
-        getElapsedMs(inPunch.at, block.start) < dayMs / 2 &&
-        (outPunch?.at ?? block.end) > block.start
+        (outPunch?.at ?? getMissingOutDeadline(inPunch, shifts)) > block.start)
   );
 }
 
 function buildNoPunchRows(records: TimeRecords, entries: readonly Entry[], now: string): TimesheetRow[] {
   return mergeTouchingShifts(records.shifts)
-    .filter((block) => block.start <= now && !isShiftWorked(block, entries))
+    .filter((block) => block.start <= now && !isShiftWorked(block, entries, records))
     .map((block) => {
       const row = buildExceptionRow(records, "no_punch", { ...block, id: block.shiftIds[0] as string });
       const lastReview = records.shiftReviews.find(({ shiftId }) => block.shiftIds.includes(shiftId));
