@@ -1,7 +1,7 @@
 import type { OutReason, Punch } from "../clock/schemas";
 import type { TimeEntry } from "../clock/timeEntries";
+import type { Interval } from "../schedule/shiftTimes";
 import type { PunchOperation } from "./inputSchemas";
-import type { Interval } from "./paidTime";
 
 type EntryPunch = Pick<Punch, "id" | "at" | "jobId" | "outReason">;
 

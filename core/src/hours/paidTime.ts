@@ -1,16 +1,12 @@
 import { maxGapMs } from "../clock/clockState";
 import type { Punch } from "../clock/schemas";
+import type { Interval } from "../schedule/shiftTimes";
 import { getElapsedMs, hourMs, minuteMs, secondMs } from "../time/durations";
 import type { TimesheetRow } from "./schemas";
 
 /** 29 CFR 785.18. */
 const maxPaidBreakMs = 20 * minuteMs;
 const overtimeThresholdMs = 40 * hourMs;
-
-export interface Interval {
-  start: string;
-  end: string;
-}
 
 type GapPunch = Pick<Punch, "at" | "jobId" | "outReason">;
 type PaidRow = Pick<TimesheetRow, "start" | "paidUntil">;

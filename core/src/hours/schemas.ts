@@ -37,6 +37,8 @@ const timesheetRowSchema = z.object({
   paidUntil: instantSchema.nullable(),
   /** The break or travel from `end` until the next `in`. */
   gap: z.object({ reason: z.enum(["break", "travel"]), end: instantSchema }).nullable(),
+  /** The shift that an entry belongs to. */
+  scheduled: z.object({ start: instantSchema, end: instantSchema }).nullable(),
   status: rowStatusSchema.nullable(),
   /** Those that no supervisor has reviewed. */
   exceptions: z.array(z.enum(timeExceptions)),

@@ -1,6 +1,6 @@
 import { getMissingOutDeadline, maxGapMs } from "../clock/clockState";
 import { listAcceptedEntries, listEntryPunches, type TimeEntry } from "../clock/timeEntries";
-import { mergeTouchingShifts, type ShiftBlock } from "../schedule/shiftMatching";
+import { findShiftBlock, mergeTouchingShifts, type ShiftBlock } from "../schedule/shiftMatching";
 import { compareInstants, dayMs, getElapsedMs } from "../time/durations";
 import { getLocalDate } from "../time/zones";
 import { getApprovalState } from "./approvalState";
@@ -49,6 +49,7 @@ function buildEntryRow(
     end: outPunch?.at ?? null,
     paidUntil,
     gap: gapReason && nextInPunch ? { reason: gapReason, end: nextInPunch.at } : null,
+    scheduled: findShiftBlock(records.shifts, inPunch.shiftId) ?? null,
     status: exceptions.length > 0 ? "exception" : isLocked ? "approved" : isOpen ? "open" : "ready",
     exceptions,
     isLocked,
@@ -69,6 +70,7 @@ function buildExceptionRow(
     end,
     paidUntil: null,
     gap: null,
+    scheduled: null,
     status: "exception",
     exceptions: [kind],
     isLocked: false,
@@ -109,7 +111,7 @@ function buildNoPunchRows(records: TimeRecords, entries: readonly Entry[], now: 
   return mergeTouchingShifts(records.shifts)
     .filter((block) => block.start <= now && !isShiftWorked(block, entries, records))
     .map((block) => {
-      const row = buildExceptionRow(records, "no_punch", { ...block, id: block.shiftIds[0] as string });
+      const row = buildExceptionRow(records, "no_punch", { ...block, id: block.shiftIds[0] });
       const lastReview = records.shiftReviews.find(({ shiftId }) => block.shiftIds.includes(shiftId));
       return lastReview ? { ...row, status: "reviewed", exceptions: [], lastReview } : row;
     });

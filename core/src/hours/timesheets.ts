@@ -15,6 +15,7 @@ export function redactRows(rows: readonly TimesheetRow[], isJobVisible: JobFilte
       ...row,
       jobId: null,
       jobName: null,
+      scheduled: null,
       status: null,
       exceptions: [],
       isLocked: false,

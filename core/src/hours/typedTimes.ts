@@ -1,9 +1,9 @@
 // The times of an entry as people type them: a date and two wall-clock times in the job's zone.
 import { z } from "zod";
+import type { Interval } from "../schedule/shiftTimes";
 import { addDays } from "../time/dates";
 import { getLocalDate, getLocalTime, resolveInstant } from "../time/zones";
 import { createOptionalSchema, dateSchema, localTimeSchema } from "../values/fields";
-import type { Interval } from "./paidTime";
 
 const optionalTimeSchema = createOptionalSchema(localTimeSchema);
 

@@ -1,7 +1,7 @@
 import type { Organisation } from "../organisations/schemas";
+import type { Interval } from "../schedule/shiftTimes";
 import { addDays, getWeekStart } from "../time/dates";
 import { resolveInstant } from "../time/zones";
-import type { Interval } from "./paidTime";
 import type { DateRange } from "./timeRecords";
 
 export type Workweek = DateRange & Interval;

@@ -20,10 +20,10 @@ declare module "../../shared/i18n/translation" {
 
 declare module "../../shared/registry/navigation" {
   interface ScreenParams {
-    MyHours: { date?: string } | undefined;
-    /** `rowId` names an entry or an unworked shift in the workweek of `date`. */
-    TimeCorrection: { date?: string; rowId?: string } | undefined;
-    Timekeeping: { date?: string } | undefined;
+    MyHours: { weekStart?: string } | undefined;
+    /** `rowId` names an entry or an unworked shift in that workweek. */
+    TimeCorrection: { weekStart?: string; rowId?: string } | undefined;
+    Timekeeping: { weekStart?: string } | undefined;
     TimesheetDay: { employeeId: string; date?: string };
     TimeEntryEditor: { employeeId?: string; date?: string; rowId?: string } | undefined;
   }

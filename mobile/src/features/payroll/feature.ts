@@ -13,7 +13,7 @@ declare module "../../shared/i18n/translation" {
 
 declare module "../../shared/registry/navigation" {
   interface ScreenParams {
-    PayrollExport: { date?: string } | undefined;
+    PayrollExport: { weekStart?: string } | undefined;
   }
 }
 

@@ -21,6 +21,6 @@ export function notifyEmployee(
     membershipIds: employeeId === member.id ? [] : [employeeId],
     text: { en: { title: titles[kind].en, body }, es: { title: titles[kind].es, body } },
     screen: "MyHours",
-    params: { date }
+    params: { weekStart: date }
   });
 }

@@ -1,6 +1,6 @@
 import { createNotFoundError, HttpError } from "@crewpost/core/api/errors";
-import type { Interval } from "@crewpost/core/hours/paidTime";
 import { canManageTimeOf, type DateRange, type TimeRecords } from "@crewpost/core/hours/timeRecords";
+import type { Interval } from "@crewpost/core/schedule/shiftTimes";
 import { addMilliseconds, dayMs, hourMs } from "@crewpost/core/time/durations";
 import { type SelectQueryBuilder, sql } from "kysely";
 import type { Member } from "../../shared/authorization/authenticateToken";

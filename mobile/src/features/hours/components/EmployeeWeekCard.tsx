@@ -29,7 +29,7 @@ export default function EmployeeWeekCard({ timesheet }: EmployeeWeekCardProps): 
             <Text variant="label" color="warning">
               {formatHours(overtimeSeconds)}
             </Text>
-            <Text variant="caption">{t("hours.own.overtime")}</Text>
+            <Text variant="caption">{t("hours.timekeeping.overtime")}</Text>
           </View>
         )
       }

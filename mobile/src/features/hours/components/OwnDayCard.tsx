@@ -34,7 +34,7 @@ export default function OwnDayCard({ date, rows, timesheet }: OwnDayCardProps): 
             row={row}
             workweek={timesheet}
             onPress={() =>
-              navigation.navigate("TimeCorrection", { date: timesheet.weekStart, rowId: row.id })
+              navigation.navigate("TimeCorrection", { weekStart: timesheet.weekStart, rowId: row.id })
             }
           />
         ))}

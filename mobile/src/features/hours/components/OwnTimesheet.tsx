@@ -1,12 +1,12 @@
 import type { Timesheet } from "@crewpost/core/hours/schemas";
+import { groupBy } from "@crewpost/core/values/groupBy";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { formatHours } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import Card from "../../../shared/ui/Card";
 import EmptyState from "../../../shared/ui/EmptyState";
-import Figure from "../../../shared/ui/Figure";
 import Text from "../../../shared/ui/Text";
-import WrapRow from "../../../shared/ui/WrapRow";
 import CorrectionCard from "./CorrectionCard";
 import HistoryCard from "./HistoryCard";
 import OwnDayCard from "./OwnDayCard";
@@ -19,15 +19,21 @@ export default function OwnTimesheet({ timesheet }: OwnTimesheetProps): ReactNod
   const t = useTranslate();
   const { paidSeconds, overtimeSeconds, corrections, history } = timesheet;
   const rows = timesheet.rows.filter(({ kind }) => kind !== "correction");
-  const dates = [...new Set(rows.map(({ date }) => date))];
+  const rowsByDate = groupBy(rows, ({ date }) => date);
   return (
     <>
       <Card isLead>
-        <WrapRow>
-          <Figure label={t("hours.own.paid")} value={formatHours(paidSeconds)} />
-          <Figure label={t("hours.own.overtime")} value={formatHours(overtimeSeconds)} />
-        </WrapRow>
-        {overtimeSeconds > 0 && <Text variant="caption">{t("hours.own.totalsHint")}</Text>}
+        <View>
+          <Text variant="label" color="accent-strong">
+            {t("hours.own.paid")}
+          </Text>
+          <Text variant="display">{formatHours(paidSeconds)}</Text>
+          <Text variant="label">
+            {overtimeSeconds > 0
+              ? t("hours.own.includesOvertime", { duration: formatHours(overtimeSeconds) })
+              : t("hours.own.noOvertime")}
+          </Text>
+        </View>
         {rows.length > 0 && <Text variant="caption">{t("hours.own.correctHint")}</Text>}
       </Card>
       {corrections.map((correction) => (
@@ -36,13 +42,8 @@ export default function OwnTimesheet({ timesheet }: OwnTimesheetProps): ReactNod
       {rows.length === 0 && (
         <EmptyState icon="timelapse" title={t("hours.own.empty")} message={t("hours.own.emptyHint")} />
       )}
-      {dates.map((date) => (
-        <OwnDayCard
-          key={date}
-          date={date}
-          rows={rows.filter((row) => row.date === date)}
-          timesheet={timesheet}
-        />
+      {[...rowsByDate].map(([date, dayRows]) => (
+        <OwnDayCard key={date} date={date} rows={dayRows} timesheet={timesheet} />
       ))}
       <HistoryCard
         title={t("hours.history.ownTitle")}

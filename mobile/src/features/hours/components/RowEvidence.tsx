@@ -8,14 +8,26 @@ import Button from "../../../shared/ui/Button";
 import PunchEvidence from "./PunchEvidence";
 import type { RowReviewProps } from "./rowReviewProps";
 
-/** The punches of a row and their map. On a phone the map opens by itself only when a position is in doubt. */
+/** The punches of a row and their map. On a phone, only what is in doubt opens by itself. */
 export default function RowEvidence({ day, row }: RowReviewProps): ReactNode {
   const t = useTranslate();
   const isWide = useIsWideLayout();
   const [isMapRequested, setIsMapRequested] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(row.status === "exception");
   const job = day.jobs.find(({ id }) => id === row.jobId);
   const punches = day.punches.filter(({ id, entryId }) => (entryId ?? id) === row.id);
   if (!job || punches.length === 0) return null;
+  if (!isWide && !isExpanded) {
+    return (
+      <Button
+        variant="plain"
+        size="small"
+        icon="expand-more"
+        label={t("hours.review.showPunches")}
+        onPress={() => setIsExpanded(true)}
+      />
+    );
+  }
 
   const positions = punches.flatMap((punch): MapPosition[] => {
     const coordinates = getCoordinates(punch);

@@ -1,6 +1,6 @@
 import { sumPaidSeconds } from "@crewpost/core/hours/paidTime";
 import type { ReactNode } from "react";
-import { formatHours } from "../../../shared/i18n/format";
+import { formatHours, formatTimeRange } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import Card from "../../../shared/ui/Card";
 import Text from "../../../shared/ui/Text";
@@ -33,6 +33,13 @@ export default function RowReviewCard({ day, row }: RowReviewProps): ReactNode {
       }
     >
       <RowBadges row={row} />
+      {row.scheduled && (
+        <Text variant="label">
+          {t("hours.review.scheduled", {
+            times: formatTimeRange(row.scheduled.start, row.scheduled.end, row.timezone)
+          })}
+        </Text>
+      )}
       {row.exceptions.map(
         (exception) =>
           !isPunchFlag(exception) && <Text key={exception}>{t(`hours.exceptionHints.${exception}`)}</Text>

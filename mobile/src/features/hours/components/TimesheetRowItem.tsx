@@ -1,5 +1,6 @@
-import { type Interval, sumPaidSeconds } from "@crewpost/core/hours/paidTime";
+import { sumPaidSeconds } from "@crewpost/core/hours/paidTime";
 import type { TimesheetRow } from "@crewpost/core/hours/schemas";
+import type { Interval } from "@crewpost/core/schedule/shiftTimes";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { formatDate, formatHours, joinDetails } from "../../../shared/i18n/format";
@@ -34,11 +35,12 @@ export default function TimesheetRowItem({
   );
   const note = noteText !== "" && <Text variant="caption">{noteText}</Text>;
   const hours = row.paidUntil !== null && <Text variant="strong">{formatHours(weekSeconds)}</Text>;
+  const chevron = <Icon name="chevron-right" size={20} />;
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="min-h-target flex-row items-center gap-2 border-t border-hairline py-2.5 active:opacity-70"
+      className="min-h-target flex-row border-t border-hairline py-2.5 active:opacity-70"
     >
       {isTableRow ? (
         <View className="flex-1 flex-row items-center gap-4">
@@ -54,6 +56,7 @@ export default function TimesheetRowItem({
             <RowBadges row={row} />
           </View>
           <View className="w-24 items-end">{hours}</View>
+          {chevron}
         </View>
       ) : (
         <View className="flex-1 gap-1.5">
@@ -65,10 +68,14 @@ export default function TimesheetRowItem({
             <Text variant="caption">{joinDetails(showsDate && formatDate(row.date), row.jobName)}</Text>
             {note}
           </View>
-          <RowBadges row={row} />
+          <View className="flex-row items-end gap-2">
+            <View className="flex-1">
+              <RowBadges row={row} />
+            </View>
+            {chevron}
+          </View>
         </View>
       )}
-      <Icon name="chevron-right" size={20} />
     </Pressable>
   );
 }

@@ -29,10 +29,9 @@ export default function WeekApprovalFooter({
   });
   return (
     <View className={isWide ? "flex-row gap-6" : "gap-2"}>
-      <ApprovalProgress summary={summary} />
+      {(isWide || summary.approvableCount === 0) && <ApprovalProgress summary={summary} />}
       {summary.approvableCount > 0 && (
         <Button
-          icon="done-all"
           label={t("hours.timekeeping.approveWeek", { count: summary.approvableCount })}
           isLoading={approval.isRunning}
           onPress={approval.run}

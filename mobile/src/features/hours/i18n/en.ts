@@ -3,8 +3,8 @@ export const en = {
     title: "My hours",
     weekTotal: "{{duration}} this week",
     paid: "Paid time",
-    overtime: "Overtime",
-    totalsHint: "Paid time includes overtime, which starts after 40 hours.",
+    includesOvertime: "Includes {{duration}} of overtime",
+    noOvertime: "No overtime. It starts after 40 hours.",
     correctHint: "Something wrong? Tap an entry to ask for a correction.",
     queuedPunches_one: "1 punch is still on this phone and is not counted here yet.",
     queuedPunches_other: "{{count}} punches are still on this phone and are not counted here yet.",
@@ -22,8 +22,8 @@ export const en = {
   otherJob: "Another job",
   weekShare: "{{duration}} in all; the rest counts in another week",
   gaps: {
-    break: { paid: "Plus {{duration}} paid break", unpaid: "Then {{duration}} unpaid break" },
-    travel: { paid: "Plus {{duration}} paid travel", unpaid: "Then {{duration}} unpaid travel" }
+    break: { paid: "Includes {{duration}} of paid break", unpaid: "Then {{duration}} unpaid break" },
+    travel: { paid: "Includes {{duration}} of paid travel", unpaid: "Then {{duration}} unpaid travel" }
   },
   exceptions: {
     missing_out: "Missing clock-out",
@@ -112,6 +112,7 @@ export const en = {
     exception: "Exception",
     allExceptions: "All exceptions",
     searchPlaceholder: "Name or employee number",
+    overtime: "Overtime",
     progress: "{{approved}} of {{total}} approved",
     weekTotal: "{{duration}} in the week",
     approveWeek_one: "Approve the week's 1 clean entry",
@@ -145,6 +146,8 @@ export const en = {
     notWorked: "Mark as not worked",
     notWorkedHint: "The shift stays unpaid and is no longer an exception.",
     addOut: "Add the clock-out",
+    scheduled: "Scheduled {{times}}",
+    showPunches: "Show punches",
     showMap: "Show map"
   },
   evidence: {

@@ -5,8 +5,8 @@ export const es: typeof en = {
     title: "Mis horas",
     weekTotal: "{{duration}} esta semana",
     paid: "Tiempo pagado",
-    overtime: "Horas extra",
-    totalsHint: "El tiempo pagado incluye las horas extra, que empiezan después de 40 horas.",
+    includesOvertime: "Incluye {{duration}} de horas extra",
+    noOvertime: "Sin horas extra. Empiezan después de 40 horas.",
     correctHint: "¿Algo está mal? Toca un registro para pedir una corrección.",
     queuedPunches_one: "1 marcación sigue en este teléfono y aún no se cuenta aquí.",
     queuedPunches_other: "{{count}} marcaciones siguen en este teléfono y aún no se cuentan aquí.",
@@ -24,8 +24,14 @@ export const es: typeof en = {
   otherJob: "Otro sitio",
   weekShare: "{{duration}} en total; el resto cuenta en otra semana",
   gaps: {
-    break: { paid: "Más {{duration}} de descanso pagado", unpaid: "Luego {{duration}} de descanso sin pago" },
-    travel: { paid: "Más {{duration}} de traslado pagado", unpaid: "Luego {{duration}} de traslado sin pago" }
+    break: {
+      paid: "Incluye {{duration}} de descanso pagado",
+      unpaid: "Luego {{duration}} de descanso sin pago"
+    },
+    travel: {
+      paid: "Incluye {{duration}} de traslado pagado",
+      unpaid: "Luego {{duration}} de traslado sin pago"
+    }
   },
   exceptions: {
     missing_out: "Falta la salida",
@@ -114,10 +120,11 @@ export const es: typeof en = {
     exception: "Excepción",
     allExceptions: "Todas las excepciones",
     searchPlaceholder: "Nombre o número",
+    overtime: "Horas extra",
     progress: "Aprobado: {{approved}} de {{total}}",
-    weekTotal: "{{duration}} en la semana",
-    approveWeek_one: "Aprobar 1 registro en orden de la semana",
-    approveWeek_other: "Aprobar los {{count}} registros en orden de la semana",
+    weekTotal: "Semana: {{duration}}",
+    approveWeek_one: "Aprobar semana: 1 en orden",
+    approveWeek_other: "Aprobar semana: {{count}} en orden",
     approved_one: "1 registro aprobado",
     approved_other: "{{count}} registros aprobados",
     noMatchesHint: "Prueba con otro día, sitio o nombre.",
@@ -147,6 +154,8 @@ export const es: typeof en = {
     notWorked: "Marcar como no trabajado",
     notWorkedHint: "El turno queda sin pago y deja de ser una excepción.",
     addOut: "Agregar la salida",
+    scheduled: "Turno: {{times}}",
+    showPunches: "Ver marcaciones",
     showMap: "Ver mapa"
   },
   evidence: {
@@ -154,7 +163,7 @@ export const es: typeof en = {
     typed: "Escrita después por el empleado.",
     distance: "Distancia",
     accuracy: "Precisión",
-    phoneTime: "Hora del teléfono",
+    phoneTime: "En el teléfono",
     received: "Recibida",
     correctedTime: "Hora corregida"
   },

@@ -5,12 +5,12 @@ import Screen from "../../../shared/layout/Screen";
 import { isWriteOf } from "../../../shared/offline/queuedWrite";
 import { useQueuedWrites } from "../../../shared/offline/useQueue";
 import { useAppNavigation } from "../../../shared/registry/navigation";
+import { useSelectedWeek } from "../../../shared/session/useSelectedWeek";
 import Button from "../../../shared/ui/Button";
 import Notice from "../../../shared/ui/Notice";
 import WeekPicker from "../../../shared/ui/WeekPicker";
 import { punchWrite } from "../../clock/api/punchWrite";
 import { useOwnTimesheet } from "../api/useOwnTimesheet";
-import { useSelectedWeek } from "../api/useSelectedWeek";
 import OwnTimesheet from "../components/OwnTimesheet";
 
 export default function MyHoursScreen(): ReactNode {

@@ -4,8 +4,8 @@ import { useCompleteList } from "../../../shared/api/useApiQuery";
 import { useTranslate } from "../../../shared/i18n/translation";
 import QueryScreen from "../../../shared/layout/QueryScreen";
 import { useScreenParams } from "../../../shared/registry/navigation";
+import { useSelectedWeek } from "../../../shared/session/useSelectedWeek";
 import { useOwnTimesheet } from "../api/useOwnTimesheet";
-import { useSelectedWeek } from "../api/useSelectedWeek";
 import CorrectionForm from "../components/CorrectionForm";
 
 export default function TimeCorrectionScreen(): ReactNode {

@@ -25,7 +25,6 @@ export default function ExportButton({ kind, period, isPrimary }: ExportButtonPr
     <Button
       variant={isPrimary ? "filled" : "soft"}
       icon="file-download"
-      className="flex-1"
       label={t(`payroll.${kind}`)}
       isLoading={download.isRunning}
       onPress={download.run}

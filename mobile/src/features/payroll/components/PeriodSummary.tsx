@@ -41,7 +41,7 @@ export default function PeriodSummary({ weekStart, summary }: PeriodSummaryProps
             variant="soft"
             size="small"
             label={t("payroll.review")}
-            onPress={() => navigation.navigate("Timekeeping", { date: weekStart })}
+            onPress={() => navigation.navigate("Timekeeping", { weekStart })}
           />
         </>
       )}

@@ -3,7 +3,6 @@ import { hoursRoutes } from "@crewpost/core/hours/routes";
 import { getPayPeriod } from "@crewpost/core/hours/workweeks";
 import { addDays } from "@crewpost/core/time/dates";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
 import { useApiQuery } from "../../../shared/api/useApiQuery";
 import SelectField from "../../../shared/forms/SelectField";
 import { formatDate } from "../../../shared/i18n/format";
@@ -11,9 +10,9 @@ import { useTranslate } from "../../../shared/i18n/translation";
 import QueryView from "../../../shared/layout/QueryView";
 import Screen from "../../../shared/layout/Screen";
 import { useMembership } from "../../../shared/session/useMembership";
+import { useSelectedWeek } from "../../../shared/session/useSelectedWeek";
 import Card from "../../../shared/ui/Card";
 import WeekPicker from "../../../shared/ui/WeekPicker";
-import { useSelectedWeek } from "../../hours/api/useSelectedWeek";
 import ExportButton from "../components/ExportButton";
 import PeriodSummary from "../components/PeriodSummary";
 
@@ -31,10 +30,10 @@ export default function PayrollExportScreen(): ReactNode {
       title={t("payroll.title")}
       subtitle={t("payroll.subtitle")}
       footer={
-        <View className="flex-row gap-2">
+        <>
           <ExportButton kind="detail" period={period} isPrimary={!hasTotals} />
           {hasTotals && <ExportButton kind="totals" period={period} isPrimary />}
-        </View>
+        </>
       }
     >
       <WeekPicker weekStart={weekStart} onChange={selectWeek} />
@@ -43,7 +42,7 @@ export default function PayrollExportScreen(): ReactNode {
           label={t("payroll.period")}
           options={weekCounts.map((count) => ({
             value: count,
-            label: t("payroll.weeks", { count, date: formatDate(addDays(weekStart, 7 * count - 1)) })
+            label: t("payroll.weeks", { count, date: formatDate(addDays(weekStart, 7 * count - 1), "short") })
           }))}
           value={weekCount}
           onChange={setWeekCount}
