@@ -1,30 +1,23 @@
 import { jobRoutes } from "@crewpost/core/jobs/routes";
-import { calculateDistanceMeters, type Coordinates, type Geofence } from "@crewpost/core/location/geofence";
+import { calculateDistanceMeters, type Geofence } from "@crewpost/core/location/geofence";
 import { lazy, type ReactNode, Suspense, useState } from "react";
 import { View } from "react-native";
 import { useApiQuery } from "../api/useApiQuery";
 import { formatDistance } from "../i18n/format";
 import { useTranslate } from "../i18n/translation";
-import { cardShadow, type ColorName, colors } from "../theme/theme";
+import { cardShadow } from "../theme/theme";
 import ErrorBoundary from "../ui/ErrorBoundary";
 import IconButton from "../ui/IconButton";
 import MapAttribution from "./MapAttribution";
 import MapBackdrop from "./MapBackdrop";
 import MapPlaceholder from "./MapPlaceholder";
-import { fitRegion, mapHeight } from "./mapScene";
+import { buildMarkers, fitRegion, mapHeight, type MapPosition } from "./mapScene";
 
 const MapCanvas = lazy(() => import("./MapCanvas"));
 
 /** Factors by which the visible region exceeds its content, from zoomed in to zoomed out. */
 const zoomScales = [0.5, 1.35, 4, 12, 40];
 const defaultZoomIndex = 1;
-
-export interface MapPosition extends Coordinates {
-  accuracyM?: number | null;
-  /** A word or two, shown below the dot. */
-  label: string;
-  color?: ColorName;
-}
 
 interface GeofenceMapProps {
   geofence: Geofence;
@@ -43,13 +36,7 @@ export default function GeofenceMap({
   const [zoomIndex, setZoomIndex] = useState(defaultZoomIndex);
   const tileUrlTemplate = useApiQuery(jobRoutes.getMapSettings, {}).data?.tileUrlTemplate ?? null;
   const geofence = { lat, lng, geofenceMeters };
-  const markers = positions.map((position) => ({
-    lat: position.lat,
-    lng: position.lng,
-    radiusMeters: Math.max(0, position.accuracyM ?? 0),
-    label: position.label,
-    color: colors[position.color ?? "main"]
-  }));
+  const markers = buildMarkers(geofence, positions);
   const region = fitRegion(
     [
       { lat, lng, radiusMeters: geofenceMeters },

@@ -5,18 +5,27 @@ import type { DOMProps } from "expo/dom";
 import * as leaflet from "leaflet";
 import { type ReactNode, useEffect, useRef } from "react";
 import colors from "../theme/colors.json";
-import { mapHeight, type MapMarker, type MapScene, pinIcon } from "./mapScene";
+import { labelHeight, mapHeight, type MapMarker, type MapScene, pinIcon } from "./mapScene";
 
-function createMarkerLayers({ radiusMeters, label, color, ...position }: MapMarker): leaflet.Layer[] {
-  // Leaflet reads a string as HTML.
-  const labelElement = document.createElement("span");
-  labelElement.textContent = label;
-  labelElement.style.cssText = `font: 700 12px/12px system-ui, sans-serif; color: ${color}`;
+function createMarkerElement({ label, color, labelInsets }: MapMarker): HTMLElement {
+  const shadow = "box-shadow: 0 1px 3px rgb(0 0 0 / 35%)";
+  const dot = document.createElement("div");
+  dot.style.cssText = `position: absolute; inset: -8px; border-radius: 50%; border: 2px solid ${colors.card}; background: ${color}; ${shadow}`;
+  const caption = document.createElement("div");
+  caption.textContent = label;
+  caption.style.cssText = `position: absolute; padding: 0 8px; border-radius: ${labelHeight}px; white-space: nowrap; font: 700 12px/${labelHeight}px system-ui, sans-serif; color: ${color}; background: ${colors.card}; ${shadow}`;
+  for (const [side, inset] of Object.entries(labelInsets)) caption.style.setProperty(side, `${inset}px`);
+  const element = document.createElement("div");
+  element.append(dot, caption);
+  return element;
+}
+
+function createMarkerLayers(marker: MapMarker): leaflet.Layer[] {
+  const { radiusMeters, color } = marker;
+  const icon = leaflet.divIcon({ html: createMarkerElement(marker), className: "", iconSize: [0, 0] });
   return [
-    leaflet.circle(position, { radius: radiusMeters, color, weight: 1, opacity: 0.4, fillOpacity: 0.12 }),
-    leaflet
-      .circleMarker(position, { radius: 7, color: colors.card, weight: 2, fillColor: color, fillOpacity: 1 })
-      .bindTooltip(labelElement, { permanent: true, direction: "bottom", offset: [0, 5], opacity: 1 })
+    leaflet.circle(marker, { radius: radiusMeters, color, weight: 1, opacity: 0.4, fillOpacity: 0.12 }),
+    leaflet.marker(marker, { icon, keyboard: false, zIndexOffset: mapHeight })
   ];
 }
 
@@ -52,7 +61,8 @@ export default function LeafletMap({
     );
     // The observer also reports the initial size. A screen that is covered by another has none.
     const observer = new ResizeObserver(() => {
-      if (map.getContainer().clientWidth > 0) map.invalidateSize().fitBounds(bounds, { animate: false });
+      if (map.getContainer().clientWidth > 0)
+        map.invalidateSize().fitBounds(bounds, { animate: false, padding: [24, 0] });
     });
     observer.observe(map.getContainer());
     return () => observer.disconnect();

@@ -17,7 +17,7 @@ const links = [
 /** Goes directly below the map, and draws the logo on its lower left corner. */
 export default function MapAttribution(): ReactNode {
   return (
-    <View className="-mb-3 flex-row flex-wrap justify-end gap-x-2">
+    <View className="-mb-2 flex-row flex-wrap justify-end gap-x-2">
       <View role="img" aria-label="Mapbox" className="absolute -top-7 left-2.5">
         <SvgXml xml={logoSvg} width={81} height={18} />
       </View>

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import MapView, { Circle, type LatLng, Marker, UrlTile } from "react-native-maps";
 import { colors } from "../theme/theme";
 import Text from "../ui/Text";
-import { mapHeight, type MapScene } from "./mapScene";
+import { labelHeight, mapHeight, type MapScene } from "./mapScene";
 
 /** Appended to a hex colour: 14% opacity. */
 const fillAlpha = "24";
@@ -27,7 +27,7 @@ export default function MapCanvas({ region, geofence, markers, tileUrlTemplate }
         fillColor={colors.accent + fillAlpha}
       />
       <Marker coordinate={convertToLatLng(geofence)} pinColor={colors.accent} />
-      {markers.map(({ radiusMeters, label, color, ...position }, index) => (
+      {markers.map(({ radiusMeters, label, color, labelInsets, ...position }, index) => (
         <Fragment key={index}>
           <Circle
             center={convertToLatLng(position)}
@@ -35,17 +35,22 @@ export default function MapCanvas({ region, geofence, markers, tileUrlTemplate }
             strokeColor={color + fillAlpha}
             fillColor={color + fillAlpha}
           />
-          <Marker coordinate={convertToLatLng(position)}>
-            {/* The top padding balances the label, so that the dot is at the marker's centre. */}
-            <View className="items-center gap-1 pt-6">
+          <Marker coordinate={convertToLatLng(position)} zIndex={1}>
+            {/* The marker is centred on its coordinate, and the label takes one half of it. */}
+            <View className="h-24 w-60 items-center justify-center">
               <View
                 className="h-4 w-4 rounded-full border-2 border-card"
                 style={{ backgroundColor: color }}
               />
-              <View className="h-5 justify-center rounded-full bg-card px-2">
-                <Text variant="badge" allowFontScaling={false} style={{ color }}>
-                  {label}
-                </Text>
+              <View className={`absolute top-1/2 w-1/2 ${labelInsets.left ? "right-0" : "left-0"}`}>
+                <View
+                  className="absolute justify-center rounded-full bg-card px-2"
+                  style={{ ...labelInsets, height: labelHeight }}
+                >
+                  <Text variant="badge" allowFontScaling={false} numberOfLines={1} style={{ color }}>
+                    {label}
+                  </Text>
+                </View>
               </View>
             </View>
           </Marker>

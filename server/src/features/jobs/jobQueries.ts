@@ -92,11 +92,12 @@ export async function listJobs(
   return { ...page, items: page.items.map((job) => redactJob(job, member)) };
 }
 
-/** As many whole jobs as the phone's cache can hold, starting with those where the member has a shift. */
+/** As many whole jobs as the phone's cache can hold, starting with the member's shifts and assignments. */
 export async function listOfflineJobs(db: Db, member: Member): Promise<Job[]> {
   const jobs = await selectJobs(db, member)
     .where("archivedAt", "is", null)
     .orderBy(isAnyOf("jobs.id", member.shiftJobIds), "desc")
+    .orderBy(sql`jobs.id in (select job_id from membership_jobs where membership_id = ${member.id})`, "desc")
     .orderBy("sortName")
     .limit(maxOfflineJobCount)
     .execute();

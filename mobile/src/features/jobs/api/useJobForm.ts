@@ -8,6 +8,7 @@ import { z } from "zod";
 import { useApiWrite } from "../../../shared/api/useApiWrite";
 import { useFinishEditing } from "../../../shared/forms/useFinishEditing";
 import { type FormSubmission, useSchemaForm } from "../../../shared/forms/useSchemaForm";
+import { formatPhone } from "../../../shared/i18n/format";
 import { generateId } from "../../../shared/utils/generateId";
 
 /** A cleared amount is 0. */
@@ -49,13 +50,21 @@ const blankJob = {
   billedAmount: ""
 };
 
+function convertToFormValues(job: Job): z.input<typeof jobFormSchema> {
+  return {
+    ...job,
+    coordinates: formatCoordinates(job),
+    contacts: job.contacts.map((contact) => ({ ...contact, phone: formatPhone(contact.phone ?? "") }))
+  };
+}
+
 /** The form that saves `job`, or a new job if it is undefined. */
 export function useJobForm(job: Job | undefined): JobFormState {
   const sendWrite = useApiWrite();
   const finishEditing = useFinishEditing();
   return useSchemaForm({
     schema: jobFormSchema,
-    defaultValues: job ? { ...job, coordinates: formatCoordinates(job) } : { ...blankJob, id: generateId() },
+    defaultValues: job ? convertToFormValues(job) : { ...blankJob, id: generateId() },
     async onSubmit(body) {
       if (job) await sendWrite(jobRoutes.updateJob, { params: { id: job.id }, body });
       else await sendWrite(jobRoutes.createJob, { body });

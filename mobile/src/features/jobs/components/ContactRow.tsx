@@ -5,7 +5,7 @@ import { openExternalUrl } from "../../../shared/device/openExternalUrl";
 import { formatPhone } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import IconButton from "../../../shared/ui/IconButton";
-import ListRow from "../../../shared/ui/ListRow";
+import Text from "../../../shared/ui/Text";
 
 interface ContactRowProps {
   contact: JobContact;
@@ -21,30 +21,39 @@ export default function ContactRow({
       ? t("jobs.contacts.phoneWithExtension", { phone: formatPhone(phone), extension })
       : formatPhone(phone));
   return (
-    <ListRow
-      isPlain
-      title={name}
-      subtitle={[title, phoneText, email].filter(Boolean).join("\n")}
-      accessory={
-        <View className="flex-row gap-2">
-          {email !== null && (
-            <IconButton
-              icon="mail-outline"
-              tone="neutral"
-              label={t("jobs.contacts.sendEmail", { name })}
-              onPress={() => openExternalUrl(`mailto:${email}`)}
-            />
-          )}
-          {phone !== null && (
-            <IconButton
-              icon="call"
-              label={t("jobs.contacts.call", { name })}
-              // A comma makes the dialler pause before it sends the extension.
-              onPress={() => openExternalUrl(`tel:${phone}${extension ? `,${extension}` : ""}`)}
-            />
-          )}
-        </View>
-      }
-    />
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <Text variant="strong">{name}</Text>
+        {[title, phoneText].map(
+          (line, index) =>
+            line !== null && (
+              <Text key={index} variant="caption" selectable>
+                {line}
+              </Text>
+            )
+        )}
+        {email !== null && (
+          <Text variant="caption" selectable numberOfLines={1}>
+            {email}
+          </Text>
+        )}
+      </View>
+      {email !== null && (
+        <IconButton
+          icon="mail-outline"
+          tone="neutral"
+          label={t("jobs.contacts.sendEmail", { name })}
+          onPress={() => openExternalUrl(`mailto:${email}`)}
+        />
+      )}
+      {phone !== null && (
+        <IconButton
+          icon="call"
+          label={t("jobs.contacts.call", { name })}
+          // A comma makes the dialler pause before it sends the extension.
+          onPress={() => openExternalUrl(`tel:${phone}${extension ? `,${extension}` : ""}`)}
+        />
+      )}
+    </View>
   );
 }

@@ -1,6 +1,5 @@
 import { jobRoutes } from "@crewpost/core/jobs/routes";
 import type { ReactNode } from "react";
-import { hasStatus } from "../../../shared/api/errors";
 import { joinDetails } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import QueryView from "../../../shared/layout/QueryView";
@@ -13,7 +12,6 @@ import IconButton from "../../../shared/ui/IconButton";
 import Notice from "../../../shared/ui/Notice";
 import Text from "../../../shared/ui/Text";
 import { useJob } from "../api/useJob";
-import { useJobSummaries } from "../api/useJobSummaries";
 import { usePinSuggestion } from "../api/usePinSuggestion";
 import JobLocationCard from "../components/JobLocationCard";
 import PinSuggestionNotice from "../components/PinSuggestionNotice";
@@ -24,9 +22,7 @@ export default function JobDetailScreen(): ReactNode {
   const canEdit = useHasAccess(jobRoutes.updateJob.access);
   const { jobId } = useScreenParams<"JobDetail">();
   const query = useJob(jobId);
-  const listedJob = useJobSummaries().data?.items.find(({ id }) => id === jobId);
-  // A job beyond the prefetch limit still shows its location offline.
-  const summary = query.data ?? (hasStatus(query.error, 403, 404) ? undefined : listedJob);
+  const { summary } = query;
   const suggestion = usePinSuggestion(jobId);
   const openEditor = (): void => navigation.navigate("JobEditor", { jobId });
   return (

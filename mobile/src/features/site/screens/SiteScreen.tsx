@@ -20,7 +20,7 @@ export default function SiteScreen(): ReactNode {
   const [selectedJobId, setSelectedJobId] = useState<string>();
   const site = options.find(({ id }) => id === selectedJobId) ?? options[0];
   return (
-    <Screen title={canViewSites && site ? site.name : t("common.tabs.Site")} subtitle={contractor}>
+    <Screen title={t("common.tabs.Site")} subtitle={canViewSites && site ? site.name : contractor}>
       <Slot name="site" />
       {canViewSites ? (
         <QueryView query={query}>

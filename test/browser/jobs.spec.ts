@@ -1,0 +1,106 @@
+import { randomUUID } from "node:crypto";
+import { jobRoutes } from "@crewpost/core/jobs/routes";
+import { scheduledWorkRoutes } from "@crewpost/core/scheduledWork/routes";
+import { expect } from "@playwright/test";
+import { insertJobCopies } from "../support/insertJobCopies";
+import { getButton, getText, openTab, signIn, test } from "./fixtures";
+import { waitForCachedRoutes } from "./waitForCachedRoutes";
+
+const contacts = [{ name: "Front desk", phone: "312 555 0172" }];
+
+const addDailyWork = ({ admin }, job, title) =>
+  admin.call(scheduledWorkRoutes.createScheduledWork, {
+    body: { id: randomUUID(), jobId: job.id, title, frequency: "daily", startDate: "2020-01-01" }
+  });
+const getFigure = (page, label) => getText(page, label).locator("..");
+
+test("acceptance 12: a job with nothing billed shows the margin as a dash", async ({
+  organisation,
+  openApp
+}) => {
+  const job = await organisation.createJob({ budgetAmount: "7800", actualCost: "1950", billedAmount: "0" });
+  const actor = await organisation.createMember("supervisor", { jobIds: [job.id] });
+  const { page } = await openApp({ actor });
+  await openTab(page, "Jobs");
+  await getButton(page, /^Test Tower/).click();
+  await expect(getFigure(page, "Margin")).toHaveText("Margin—");
+  await expect(getFigure(page, "Billed")).toHaveText("Billed$0.00");
+  await expect(page.getByRole("progressbar", { name: "Cost against budget" })).toHaveAttribute(
+    "aria-valuenow",
+    "25"
+  );
+
+  await organisation.admin.call(jobRoutes.updateJob, {
+    params: { id: job.id },
+    body: { ...job, billedAmount: "3000" }
+  });
+  await expect(getFigure(page, "Margin")).toHaveText("Margin35.0%");
+});
+
+test("after a restart without the API, an employee reads an assigned job that they never opened", async ({
+  organisation,
+  openApp
+}) => {
+  const job = await organisation.createJob({ accessNotes: "Keypad 4417", contacts });
+  await addDailyWork(organisation, job, "Burnish the lobby");
+  const employee = await organisation.createMember("employee", { jobIds: [job.id] });
+  const { page, setApiReachable } = await openApp();
+  await signIn(page, employee.email);
+  await waitForCachedRoutes(page, [jobRoutes.listJobSummaries, jobRoutes.listOfflineJobs]);
+
+  await setApiReachable(false);
+  await page.reload();
+  await openTab(page, "Jobs");
+  await getButton(page, /^Test Tower/).click();
+  for (const text of [
+    "100 W Adams St, Chicago, IL",
+    "Front desk",
+    "(312) 555-0172",
+    "Burnish the lobby",
+    "Due today"
+  ])
+    await expect(getText(page, text)).toBeVisible();
+  await expect(page.getByText("Margin")).toHaveCount(0);
+  await expect(page.getByText("Keypad 4417")).toHaveCount(0);
+  await getButton(page, /^Access notes/).click();
+  await expect(getText(page, "Keypad 4417")).toBeVisible();
+});
+
+test("an admin searches and sorts 1,200 jobs after a restart without the API", async ({
+  server,
+  organisation,
+  openApp
+}) => {
+  await insertJobCopies(
+    server,
+    await organisation.createJob({ lat: 41.9, accessNotes: "x".repeat(2000) }),
+    1198
+  );
+  const { id: customerAccountId } = await organisation.createCustomerAccount("Meridian");
+  await organisation.createJob({
+    name: "Peña Plaza",
+    jobNumber: "A-77",
+    address: "5 Wójcik Way",
+    customerAccountId
+  });
+  const { page, setApiReachable } = await openApp({ actor: organisation.admin, path: "jobs" });
+  await waitForCachedRoutes(page, [jobRoutes.listJobSummaries]);
+  await setApiReachable(false);
+  await page.reload();
+
+  const plazaRow = getButton(page, /^Peña Plaza/);
+  for (const searchText of ["PENA", "a-77", "meridian wojcik"]) {
+    await page.getByRole("searchbox").fill(searchText);
+    await expect(getText(page, "1 job")).toBeVisible();
+    await expect(plazaRow).toBeVisible();
+    await page.getByRole("searchbox").clear();
+    await expect(getText(page, "1200 jobs")).toBeVisible();
+  }
+
+  await expect(plazaRow).toHaveCount(0);
+  await page.getByRole("radio", { name: "Nearest first" }).click();
+  await expect(plazaRow).toContainText("56 m");
+  await plazaRow.click();
+  await expect(getText(page, "41.88, -87.63")).toBeVisible();
+  await expect(getText(page, "This needs a connection")).toBeVisible();
+});
