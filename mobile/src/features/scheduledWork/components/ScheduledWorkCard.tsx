@@ -7,6 +7,7 @@ import { formatDate } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import type { SlotProps } from "../../../shared/registry/sections";
 import Button from "../../../shared/ui/Button";
+import CalendarTile from "../../../shared/ui/CalendarTile";
 import Card from "../../../shared/ui/Card";
 import Text from "../../../shared/ui/Text";
 import { describeDueDate, describeRecurrence } from "../i18n/describeWork";
@@ -24,15 +25,12 @@ export default function ScheduledWorkCard({ job }: SlotProps["jobDetail"]): Reac
     <Card title={t("scheduledWork.title")}>
       {visibleItems.map((work, index) => (
         <View key={work.id} className="flex-row items-start gap-3">
-          <View
-            className={`min-w-12 items-center rounded-tile px-1 py-1.5 ${index === 0 ? "bg-accent-soft" : "bg-page"}`}
-          >
-            <Text variant="tab" color={index === 0 ? "accent-strong" : "muted"} className="uppercase">
-              {formatDate(work.dueDate, "month")}
-            </Text>
-            <Text variant="subheading">{Number(work.dueDate.slice(-2))}</Text>
-          </View>
-          <View className="flex-1 gap-0.5 pt-1">
+          <CalendarTile
+            date={work.dueDate}
+            label={formatDate(work.dueDate, "month")}
+            isHighlighted={index === 0}
+          />
+          <View className="flex-1 gap-0.5 pt-0.5">
             <Text variant="strong">{work.title}</Text>
             <Text variant="caption">
               <Text variant="badge" color={index === 0 ? "accent-strong" : "muted"}>

@@ -1,6 +1,9 @@
+import { attendanceRoutes } from "@crewpost/core/attendance/routes";
 import { jobRoutes } from "@crewpost/core/jobs/routes";
 import type { ReactNode } from "react";
 import { useHasAccess } from "../../../shared/session/useMembership";
+import JobAttendanceCard from "../../attendance/components/JobAttendanceCard";
+import JobScheduleCard from "../../schedule/components/JobScheduleCard";
 import SiteInformation from "./SiteInformation";
 
 interface SiteOverviewProps {
@@ -8,6 +11,13 @@ interface SiteOverviewProps {
 }
 
 export default function SiteOverview({ jobId }: SiteOverviewProps): ReactNode {
+  const canViewAttendance = useHasAccess(attendanceRoutes.listAttendance.access);
   const canViewJob = useHasAccess(jobRoutes.getJob.access);
-  return <>{canViewJob && <SiteInformation jobId={jobId} />}</>;
+  return (
+    <>
+      {canViewAttendance && <JobAttendanceCard jobId={jobId} />}
+      <JobScheduleCard jobId={jobId} />
+      {canViewJob && <SiteInformation jobId={jobId} />}
+    </>
+  );
 }
