@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { clockRoutes } from "@crewpost/core/clock/routes";
 import { jobRoutes } from "@crewpost/core/jobs/routes";
 import type { JobContact } from "@crewpost/core/jobs/schemas";
 import { scheduledWorkRoutes } from "@crewpost/core/scheduledWork/routes";
 import type { WorkFrequency } from "@crewpost/core/scheduledWork/schemas";
 import { addDays } from "@crewpost/core/time/dates";
-import { getLocalDate } from "@crewpost/core/time/zones";
+import { getLocalDate, resolveInstant } from "@crewpost/core/time/zones";
 import { testLogins } from "../testLogins";
 import { type DemoSiteKey, demoTimeZone } from "./demoDirectory";
 import type { Demo } from "./seedOrganisation";
@@ -64,7 +65,29 @@ const detailsBySite: Record<DemoSiteKey, SiteDetails> = {
   }
 };
 
-export async function seedJobDetails({ admin, jobs, now }: Demo): Promise<void> {
+/** The school's crew punches at an annex outside the geofence, so the job suggests a new pin. */
+async function seedMisplacedPin(demo: Demo, today: string): Promise<void> {
+  const { school } = demo.jobs;
+  const schoolCrew = demo.crew.filter(({ assignment }) => assignment.sites.includes("school"));
+  for (const date of [addDays(today, -17), addDays(today, -16)]) {
+    for (const [index, member] of schoolCrew.entries()) {
+      const position = { lat: school.lat + 0.0022 + index * 0.0002, lng: school.lng + 0.0021, accuracyM: 14 };
+      for (const [type, time] of [
+        ["in", "09:00"],
+        ["out", "11:00"]
+      ] as const) {
+        const at = resolveInstant(date, time, demoTimeZone);
+        // An `in` that precedes existing entries gets 409, and is accepted when its `out` follows.
+        await member.send(clockRoutes.createPunch, {
+          body: { id: randomUUID(), jobId: school.id, type, at, ...position }
+        });
+      }
+    }
+  }
+}
+
+export async function seedJobDetails(demo: Demo): Promise<void> {
+  const { admin, jobs, now } = demo;
   const today = getLocalDate(now, demoTimeZone);
   for (const [key, { contacts, work }] of Object.entries(detailsBySite)) {
     const job = jobs[key as DemoSiteKey];
@@ -79,4 +102,5 @@ export async function seedJobDetails({ admin, jobs, now }: Demo): Promise<void> 
       });
     }
   }
+  await seedMisplacedPin(demo, today);
 }

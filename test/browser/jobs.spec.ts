@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { instructionRoutes } from "@crewpost/core/instructions/routes";
 import { jobRoutes } from "@crewpost/core/jobs/routes";
 import { scheduledWorkRoutes } from "@crewpost/core/scheduledWork/routes";
 import { expect } from "@playwright/test";
@@ -6,12 +7,6 @@ import { insertJobCopies } from "../support/insertJobCopies";
 import { getButton, getText, openTab, signIn, test } from "./fixtures";
 import { waitForCachedRoutes } from "./waitForCachedRoutes";
 
-const contacts = [{ name: "Front desk", phone: "312 555 0172" }];
-
-const addDailyWork = ({ admin }, job, title) =>
-  admin.call(scheduledWorkRoutes.createScheduledWork, {
-    body: { id: randomUUID(), jobId: job.id, title, frequency: "daily", startDate: "2020-01-01" }
-  });
 const getFigure = (page, label) => getText(page, label).locator("..");
 
 test("acceptance 12: a job with nothing billed shows the margin as a dash", async ({
@@ -41,12 +36,35 @@ test("after a restart without the API, an employee reads an assigned job that th
   organisation,
   openApp
 }) => {
-  const job = await organisation.createJob({ accessNotes: "Keypad 4417", contacts });
-  await addDailyWork(organisation, job, "Burnish the lobby");
+  const job = await organisation.createJob({
+    accessNotes: "Keypad 4417",
+    contacts: [{ name: "Front desk", phone: "312 555 0172" }]
+  });
+  await organisation.admin.call(scheduledWorkRoutes.createScheduledWork, {
+    body: {
+      id: randomUUID(),
+      jobId: job.id,
+      title: "Burnish the lobby",
+      frequency: "daily",
+      startDate: "2020-01-01"
+    }
+  });
+  await organisation.admin.call(instructionRoutes.publishInstructions, {
+    params: { jobId: job.id },
+    body: {
+      id: randomUUID(),
+      baseVersion: 0,
+      sections: [{ id: randomUUID(), title: "Closing up", body: "Lock the dock door." }]
+    }
+  });
   const employee = await organisation.createMember("employee", { jobIds: [job.id] });
   const { page, setApiReachable } = await openApp();
   await signIn(page, employee.email);
-  await waitForCachedRoutes(page, [jobRoutes.listJobSummaries, jobRoutes.listOfflineJobs]);
+  await waitForCachedRoutes(page, [
+    jobRoutes.listJobSummaries,
+    jobRoutes.listOfflineJobs,
+    instructionRoutes.getInstructions
+  ]);
 
   await setApiReachable(false);
   await page.reload();
@@ -64,6 +82,11 @@ test("after a restart without the API, an employee reads an assigned job that th
   await expect(page.getByText("Keypad 4417")).toHaveCount(0);
   await getButton(page, /^Access notes/).click();
   await expect(getText(page, "Keypad 4417")).toBeVisible();
+
+  await getButton(page, /^Site instructions/).click();
+  await expect(getText(page, "Lock the dock door.")).toBeVisible();
+  await getButton(page, "Back").click();
+  await expect(getText(page, "Doors and alarm. Tap to show.")).toBeVisible();
 });
 
 test("an admin searches and sorts 1,200 jobs after a restart without the API", async ({

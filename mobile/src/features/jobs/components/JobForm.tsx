@@ -10,6 +10,7 @@ import { useAppNavigation } from "../../../shared/registry/navigation";
 import { useHasAccess } from "../../../shared/session/useMembership";
 import Button from "../../../shared/ui/Button";
 import Card from "../../../shared/ui/Card";
+import ListRow from "../../../shared/ui/ListRow";
 import Notice from "../../../shared/ui/Notice";
 import { showSuccessToast } from "../../../shared/ui/toasts";
 import CustomerAccountField from "../../customers/components/CustomerAccountField";
@@ -84,6 +85,14 @@ export default function JobForm({ job }: JobFormProps): ReactNode {
           hint={t("jobs.accessNotes.hint")}
         />
       </Card>
+      {job && (
+        <ListRow
+          icon="menu-book"
+          title={t("instructions.title")}
+          subtitle={t("instructions.writeHint")}
+          onPress={() => navigation.navigate("InstructionsEditor", { jobId: job.id })}
+        />
+      )}
       <ContactFields form={form} />
       {canViewBudget && (
         <Card title={t("jobs.budget.title")}>

@@ -93,8 +93,6 @@ export const en = {
     timeZoneAutomatic: "From the coordinates",
     timeZoneDiffers: "The pin is in another time zone, where it is now {{time}}.",
     useTimeZone: "Use it",
-    instructions: "Site instructions",
-    instructionsHint: "Post orders, photos and safety data sheets",
     afterSaving: "Save the job, then open it again to add site instructions and scheduled work."
   },
   archive: {

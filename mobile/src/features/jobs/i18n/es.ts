@@ -96,8 +96,6 @@ export const es: typeof en = {
     timeZoneAutomatic: "Según las coordenadas",
     timeZoneDiffers: "El marcador está en otra zona horaria. Hora allí: {{time}}.",
     useTimeZone: "Usarla",
-    instructions: "Instrucciones del sitio",
-    instructionsHint: "Consignas, fotos y hojas de seguridad",
     afterSaving: "Guarda el sitio y ábrelo de nuevo para agregar instrucciones y trabajo programado."
   },
   archive: {
