@@ -24,6 +24,14 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default
 );
 jest.mock("expo-crypto", () => ({ getRandomBytes: require("node:crypto").randomBytes }));
+jest.mock("expo-notifications", () => ({
+  SchedulableTriggerInputTypes: { DATE: "date" },
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn()
+}));
 jest.mock("expo-secure-store", () => {
   const storage = require("@react-native-async-storage/async-storage");
   return {

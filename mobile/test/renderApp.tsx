@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanup, configure, render } from "@testing-library/react-native";
+import { Paths } from "expo-file-system";
 import { createApp } from "../src/app/createApp";
 import { createInMemoryServer } from "./createInMemoryServer";
 
@@ -19,7 +20,13 @@ const onSiteLocationSource = {
 };
 
 /** Renders the whole app, signed in, against an in-memory server with `responses` as `[route, fixture]` pairs. */
-export async function renderApp({ role = "employee", grants, responses = [], locationSource = {} }) {
+export async function renderApp({
+  role = "employee",
+  grants,
+  responses = [],
+  locationSource = {},
+  sections = []
+}) {
   const orgId = randomUUID();
   const organisation = {
     id: orgId,
@@ -43,14 +50,29 @@ export async function renderApp({ role = "employee", grants, responses = [], loc
   const server = createInMemoryServer(membership);
   for (const [route, response] of responses) server.setResponse(route, response);
 
+  function createTestApp() {
+    const app = createApp({
+      apiUrl: "http://localhost",
+      httpAdapter: server.httpAdapter,
+      locationSource: { ...onSiteLocationSource, ...locationSource }
+    });
+    app.services.registry.sections.push(...sections);
+    queryClients.push(app.services.queryClient);
+    return app;
+  }
+
+  /** Starts the app again with only what is on disk. Returns its new services. */
+  function restartApp() {
+    cleanup();
+    const { App, services } = createTestApp();
+    render(<App />);
+    return services;
+  }
+
   await AsyncStorage.clear();
-  const { App, services } = createApp({
-    apiUrl: "http://localhost",
-    httpAdapter: server.httpAdapter,
-    locationSource: { ...onSiteLocationSource, ...locationSource }
-  });
-  queryClients.push(services.queryClient);
+  for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete();
+  const { App, services } = createTestApp();
   await services.session.startSession({ token: "token", userId: membership.userId });
   render(<App />);
-  return { server, services };
+  return { server, services, restartApp };
 }
