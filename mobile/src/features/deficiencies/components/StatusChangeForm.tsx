@@ -5,8 +5,8 @@ import PhotoField from "../../../shared/files/PhotoField";
 import FormField from "../../../shared/forms/FormField";
 import FormScreen from "../../../shared/forms/FormScreen";
 import TextField from "../../../shared/forms/TextField";
+import { useDraftForm } from "../../../shared/forms/useDraftForm";
 import { useFinishEditing } from "../../../shared/forms/useFinishEditing";
-import { useSchemaForm } from "../../../shared/forms/useSchemaForm";
 import { useTranslate } from "../../../shared/i18n/translation";
 import Card from "../../../shared/ui/Card";
 import { useChangeStatus } from "../api/useChangeStatus";
@@ -20,7 +20,9 @@ export default function StatusChangeForm({ deficiency, status }: StatusChangeFor
   const t = useTranslate();
   const changeStatus = useChangeStatus(deficiency);
   const finishEditing = useFinishEditing();
-  const form = useSchemaForm({
+  const draftId = `deficiency.${deficiency.id}.${status}`;
+  const form = useDraftForm({
+    draftId,
     schema: statusChangeFieldsSchema,
     defaultValues: { status, note: "", photoIds: [] },
     async onSubmit(fields) {
@@ -51,7 +53,7 @@ export default function StatusChangeForm({ deficiency, status }: StatusChangeFor
           isOptional
           label={t(`deficiencies.forms.${status}.photos`)}
           maxCount={countRemainingDeficiencyPhotos(deficiency)}
-          recoveryKey={`deficiency.${deficiency.id}`}
+          recoveryKey={draftId}
         />
       </Card>
     </FormScreen>

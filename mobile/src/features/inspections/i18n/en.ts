@@ -23,6 +23,7 @@ export const en = {
   },
   runner: {
     score: "Score",
+    scale: "5 is the best score. Every tap is saved on this phone.",
     addDetails: "Add a photo or comment",
     createsDeficiency: "This creates a deficiency.",
     photo: "Photo",

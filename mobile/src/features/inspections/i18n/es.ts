@@ -25,6 +25,7 @@ export const es: typeof en = {
   },
   runner: {
     score: "Calificación",
+    scale: "5 es la mejor calificación. Todo se guarda en este teléfono.",
     addDetails: "Agregar foto o comentario",
     createsDeficiency: "Esto crea una deficiencia.",
     photo: "Foto",

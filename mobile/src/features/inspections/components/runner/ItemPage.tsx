@@ -7,6 +7,8 @@ import {
 import { countRemainingPhotos } from "@crewpost/core/inspections/scoring";
 import { type ReactNode, useRef } from "react";
 import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from "react-native";
+import { useTranslate } from "../../../../shared/i18n/translation";
+import Text from "../../../../shared/ui/Text";
 import ItemCard from "./ItemCard";
 
 /** Below this window width, the score targets need the page's margins. */
@@ -21,6 +23,7 @@ interface ItemPageProps {
 
 /** The items of one page, opened at the first that is not scored. */
 export default function ItemPage({ draft, page, onChange }: ItemPageProps): ReactNode {
+  const t = useTranslate();
   const isNarrow = useWindowDimensions().width < minRegularWidth;
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollTargetIdRef = useRef(listUnscoredItems(draft, page.items)[0]?.id);
@@ -38,6 +41,11 @@ export default function ItemPage({ draft, page, onChange }: ItemPageProps): Reac
   return (
     <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
       <View className={`w-full max-w-content gap-2.5 self-center py-2.5 ${isNarrow ? "px-1" : "px-4"}`}>
+        {draft.pageIndex === 0 && (
+          <Text variant="caption" className="px-4">
+            {t("inspections.runner.scale")}
+          </Text>
+        )}
         {page.items.map((item) => (
           <View key={item.id} onLayout={(event) => handleItemLayout(item.id, event)}>
             <ItemCard

@@ -85,7 +85,7 @@ export default function RunnerSummary({
       footer={footer}
     >
       {unscoredIds.length > 0 && (
-        <Card isLead title={t("inspections.summary.unscored", { count: unscoredIds.length })}>
+        <Card title={t("inspections.summary.unscored", { count: unscoredIds.length })}>
           <WrapRow>
             <Button
               className="grow"
@@ -96,6 +96,7 @@ export default function RunnerSummary({
             <Button
               className="grow"
               size="small"
+              variant="soft"
               label={t("inspections.summary.markNotApplicable")}
               onPress={() => onChangeAnswers(unscoredIds, { score: null })}
             />
