@@ -1,6 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Activity, type ReactNode } from "react";
+import { Platform, View } from "react-native";
 import type { ApiQuery } from "../api/useApiQuery";
 import QueryView from "./QueryView";
 import ScreenFrame, { getColumnClass, type ScreenFrameProps } from "./ScreenFrame";
@@ -24,24 +25,28 @@ export default function ListScreen<Item extends { id: string }>({
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
   const columnClass = getColumnClass(frameProps.isWide);
+  // On web a covered screen has no layout, so FlashList would measure its rows as 0 high and render them all.
+  const isCovered = !useIsFocused() && Platform.OS === "web";
   return (
     <ScreenFrame {...frameProps}>
-      <FlashList
-        data={items}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <View className={`pt-2.5 ${columnClass}`}>{renderItem(item)}</View>}
-        onEndReached={query.loadNextPage}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={useRefreshControl()}
-        contentContainerStyle={{ paddingBottom: 24 }}
-        ListHeaderComponent={
-          <View className={`gap-3 ${children ? "pb-1 pt-2.5" : ""} ${columnClass}`}>
-            {children}
-            <QueryView query={query}>{() => items.length === 0 && emptyState}</QueryView>
-          </View>
-        }
-      />
+      <Activity mode={isCovered ? "hidden" : "visible"}>
+        <FlashList
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <View className={`pt-2.5 ${columnClass}`}>{renderItem(item)}</View>}
+          onEndReached={query.loadNextPage}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={useRefreshControl()}
+          contentContainerStyle={{ paddingBottom: 24 }}
+          ListHeaderComponent={
+            <View className={`gap-3 ${children ? "pb-1 pt-2.5" : ""} ${columnClass}`}>
+              {children}
+              <QueryView query={query}>{() => items.length === 0 && emptyState}</QueryView>
+            </View>
+          }
+        />
+      </Activity>
     </ScreenFrame>
   );
 }
