@@ -4,6 +4,7 @@ import { requireWithinLimit } from "./sheet";
 
 const maxEntryCount = 2000;
 const maxXmlBytes = 64 * 1024 * 1024;
+const maxElementCount = 3_000_000;
 const maxElementDepth = 32;
 const maxTokenLength = 1024 * 1024;
 
@@ -22,10 +23,12 @@ function getLocalName(name: string): string {
 
 async function visitXml(chunks: AsyncIterable<string>, visitor: XmlVisitor): Promise<void> {
   const parser = new SaxesParser({ position: false, xmlns: false });
+  let elementCount = 0;
   let depth = 0;
   let text = "";
   let lengthSinceTag = 0;
   parser.on("opentag", ({ name, attributes }) => {
+    requireWithinLimit(++elementCount, maxElementCount, "XML elements in one part");
     requireWithinLimit(++depth, maxElementDepth, "levels of XML");
     text = "";
     lengthSinceTag = 0;

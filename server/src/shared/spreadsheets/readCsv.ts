@@ -16,9 +16,11 @@ const delimiters = [",", ";", "\t", "|"];
 const maxHeaderLength = 50_000;
 
 /** Includes the rows of bare separators that Excel writes for formatted empty cells. */
-const maxRecordCount = 100_000;
+const maxLineCount = 100_000;
+const maxRecordLength = 100_000;
 
 const parserOptions: Options = {
+  max_record_size: maxRecordLength,
   record_delimiter: ["\r\n", "\n", "\r"],
   relax_column_count: true,
   relax_quotes: true,
@@ -59,18 +61,16 @@ export function readCsv(content: Uint8Array, countKnownHeadings: (headings: stri
   // Excel does not count a "sep=" line as a row.
   const text = decodeUtf8(content).replace(/^"?sep=."?(\r\n|\n|\r)/i, "");
   const delimiter = selectDelimiter(text, countKnownHeadings);
+  if (text.split(/\r\n|\n|\r/, maxLineCount + 1).length > maxLineCount) throw createRowLimitError();
+  requireWithinLimit(text.split(delimiter, maxCellCount + 1).length, maxCellCount, "cells");
   const rows: SheetRow[] = [];
   let recordCount = 0;
-  let cellCount = 0;
 
   function collectRecord(fields: string[]): null {
     recordCount += 1;
-    if (fields.some((field) => field.trim())) {
-      cellCount += fields.length;
-      requireWithinLimit(cellCount, maxCellCount, "cells");
-      rows.push({ rowNumber: recordCount, cells: fields.map(convertField) });
-    }
-    if (rows.length > maxSheetRowCount || recordCount > maxRecordCount) throw createRowLimitError();
+    const cells = fields.map(convertField);
+    if (cells.some(Boolean)) rows.push({ rowNumber: recordCount, cells });
+    if (rows.length > maxSheetRowCount) throw createRowLimitError();
     return null;
   }
 
@@ -78,7 +78,13 @@ export function readCsv(content: Uint8Array, countKnownHeadings: (headings: stri
     parse(text, { ...parserOptions, delimiter, on_record: collectRecord });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new SheetLayoutError([{ rowNumber: recordCount + 1, column: null, code: "unclosed_quote" }]);
+    const position = { rowNumber: recordCount + 1, column: null };
+    const isTooLong = error.code === "CSV_MAX_RECORD_SIZE" && !error.quoting;
+    throw new SheetLayoutError([
+      isTooLong
+        ? { ...position, code: "too_long", detail: String(maxRecordLength) }
+        : { ...position, code: "unclosed_quote" }
+    ]);
   }
   return { rows, delimiter };
 }
