@@ -82,6 +82,13 @@ const importRowSchema = z.object({
 });
 export type ImportRow = z.output<typeof importRowSchema>;
 
+export type RowOutcome = "created" | "changed" | "unchanged";
+
+export function getRowOutcome({ importAction, changedColumns }: ImportRow): RowOutcome {
+  if (importAction === "create") return "created";
+  return changedColumns.length > 0 ? "changed" : "unchanged";
+}
+
 export const importResultSchema = z.object({
   /** The rows without errors. */
   rows: z.array(importRowSchema),

@@ -27,9 +27,9 @@ export const invoiceRoutes = {
   getAmountsDue: defineRoute({
     method: "GET",
     path: "/invoice-totals",
-    summary: "Sums a customer's open and overdue invoices",
+    summary: "Sums a customer's unpaid invoices, and those of them that are overdue",
     access: allowCustomers("invoices.view"),
-    response: z.object({ openAmount: z.string(), overdueAmount: z.string() }),
+    response: z.object({ unpaidAmount: z.string(), overdueAmount: z.string() }),
     topics: [invoiceTopic]
   }),
   getInvoice: defineRoute({

@@ -1,3 +1,81 @@
+import { payAdminAccess, payRoutes } from "@crewpost/core/pay/routes";
+import type { PayDocumentKind } from "@crewpost/core/pay/schemas";
+import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
+import { defineMenuLink } from "../../shared/registry/defineMenuLink";
+import { defineSection } from "../../shared/registry/sections";
+import OwnPayCard from "./components/OwnPayCard";
+import { en } from "./i18n/en";
+import { es } from "./i18n/es";
+import PayDocumentListScreen from "./screens/PayDocumentListScreen";
+import PayDocumentScreen from "./screens/PayDocumentScreen";
 
-export const payFeature: AppFeature = {};
+declare module "../../shared/i18n/translation" {
+  interface Catalogues {
+    pay: typeof en;
+  }
+}
+
+declare module "../../shared/registry/navigation" {
+  interface ScreenParams {
+    PayDocumentList: { kind?: PayDocumentKind } | undefined;
+    PayDocument: { payDocumentId: string };
+    PayUploadList: undefined;
+    PayUpload: undefined;
+    BalanceList: undefined;
+    BalanceEditor: { employeeId: string };
+  }
+}
+
+const { access } = payRoutes.listPayDocuments;
+
+export const payFeature: AppFeature = {
+  translations: { pay: { en, es } },
+  screens: [
+    { name: "PayDocumentList", path: "pay", access, component: PayDocumentListScreen },
+    { name: "PayDocument", path: "pay/:payDocumentId", access, component: PayDocumentScreen },
+    {
+      name: "PayUploadList",
+      path: "admin/pay",
+      access: payAdminAccess,
+      component: lazy(() => import("./screens/PayUploadListScreen"))
+    },
+    {
+      name: "PayUpload",
+      path: "admin/pay/upload",
+      access: payAdminAccess,
+      component: lazy(() => import("./screens/PayUploadScreen"))
+    },
+    {
+      name: "BalanceList",
+      path: "admin/balances",
+      access: payAdminAccess,
+      component: lazy(() => import("./screens/BalanceListScreen"))
+    },
+    {
+      name: "BalanceEditor",
+      path: "admin/balances/:employeeId",
+      access: payAdminAccess,
+      component: lazy(() => import("./screens/BalanceEditorScreen"))
+    }
+  ],
+  sections: [
+    defineSection("me", { order: 10, access, component: OwnPayCard }),
+    defineMenuLink("admin", {
+      order: 60,
+      access: payAdminAccess,
+      screen: "PayUploadList",
+      icon: "payments",
+      titleKey: "pay.title",
+      subtitleKey: "pay.subtitle"
+    }),
+    defineMenuLink("admin", {
+      order: 61,
+      access: payAdminAccess,
+      screen: "BalanceList",
+      icon: "beach-access",
+      titleKey: "pay.balances.title",
+      subtitleKey: "pay.balances.subtitle"
+    })
+  ]
+};

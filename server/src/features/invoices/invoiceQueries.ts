@@ -58,9 +58,9 @@ export async function getInvoice(context: MemberContext, id: string): Promise<St
 export function sumAmountsDue(
   context: MemberContext
 ): Promise<RouteResponse<typeof invoiceRoutes.getAmountsDue>> {
-  const sumAmounts = (status: InvoiceStatus): RawBuilder<string> =>
-    sql`coalesce(sum(amount) filter (where status = ${status}), 0.00)`;
+  const sumAmounts = (...statuses: InvoiceStatus[]): RawBuilder<string> =>
+    sql`coalesce(sum(amount) filter (where status = any(${statuses})), 0.00)`;
   return selectInvoicesInScope(context)
-    .select([sumAmounts("open").as("openAmount"), sumAmounts("overdue").as("overdueAmount")])
+    .select([sumAmounts("open", "overdue").as("unpaidAmount"), sumAmounts("overdue").as("overdueAmount")])
     .executeTakeFirstOrThrow();
 }

@@ -1,0 +1,32 @@
+import type { en } from "./en";
+
+export const es: typeof en = {
+  title: "Facturas",
+  adminHint: "Sube facturas y márcalas como pagadas",
+  numbered: "Factura {{number}}",
+  unpaid: "Por pagar",
+  overdueAmount: "{{amount}} vencido",
+  searchPlaceholder: "Número o nombre",
+  status: "Estado",
+  statuses: { all: "Todas", open: "Pendiente", overdue: "Vencida", paid: "Pagada" },
+  empty: "Todavía no hay facturas",
+  emptyHint: "Aparecen aquí cuando la oficina las emite.",
+  emptyAdminHint: "Sube un PDF y el cliente del sitio lo verá entre sus facturas.",
+  noMatchesHint: "Prueba con otro estado u otra búsqueda.",
+  upload: "Subir factura",
+  pdf: "Archivo",
+  pdfHint: "Un PDF de hasta 20 MB.",
+  choosePdf: "Elegir PDF",
+  job: "Sitio",
+  jobHint: "El cliente de este sitio verá la factura.",
+  number: "Número de factura",
+  amount: "Importe",
+  date: "Fecha de la factura",
+  manage: "Cambiar el estado o quitar",
+  billedTo: "Facturada a",
+  remove: "Quitar factura",
+  removeTitle: "¿Quitar la factura {{number}}?",
+  removeMessage: "{{customerName}} dejará de verla y el archivo se elimina.",
+  removed: "Se quitó la factura.",
+  errors: { invoice_number_taken: "Otra factura tiene este número." }
+};
