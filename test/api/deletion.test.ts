@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { accountRoutes } from "@crewpost/core/accounts/routes";
 import { clockRoutes } from "@crewpost/core/clock/routes";
 import { deletionRoutes } from "@crewpost/core/deletion/routes";
+import { jobRoutes } from "@crewpost/core/jobs/routes";
 import { membershipRoutes } from "@crewpost/core/memberships/routes";
 import { messageRoutes } from "@crewpost/core/messages/routes";
 import { scheduleRoutes } from "@crewpost/core/schedule/routes";
@@ -113,6 +114,14 @@ test("completion leaves no copy of the person's sign-in, contact details or coor
       lng: -87.630456
     }
   });
+  const frontDesk = { name: "Front desk", phone: generatePhone() };
+  const { id: jobId } = await organisation.createJob({
+    contacts: [
+      { name: "Night lead", email: employee.email },
+      frontDesk,
+      { name: "ana ruíz", phone: contact.phone }
+    ]
+  });
   const socket = await openSocket(server.url, employee);
   // A mail that waits for its next delivery attempt.
   await selectRows("select graphile_worker.add_job('sendMail', $1, run_at => now() + interval '1 day')", [
@@ -133,6 +142,7 @@ test("completion leaves no copy of the person's sign-in, contact details or coor
   expect(await listTablesContaining(...details)).toEqual([
     "_private_jobs",
     "auth_tokens",
+    "jobs",
     "mail_challenges",
     "memberships",
     "punches",
@@ -142,6 +152,7 @@ test("completion leaves no copy of the person's sign-in, contact details or coor
   ]);
   expect((await eraseMember(employee)).body.status).toBe("done");
   expect(await listTablesContaining(...details)).toEqual([]);
+  expect((await admin.call(jobRoutes.getJob, { params: { id: jobId } })).contacts).toMatchObject([frontDesk]);
 
   expect(await waitUntil(() => socket.closeCode, "the socket to close")).toBe(4401);
   expect((await employee.send(accountRoutes.getUser)).status).toBe(401);
@@ -202,6 +213,13 @@ test("completion erases the inbox and opens future shifts, keeps time records an
       [employee.id]
     )
   ).toEqual([{ actor_id: admin.id }]);
+});
+
+test("a site contact who only shares the person's phone line stays", async () => {
+  const frontDesk = { name: "Front desk", phone: phoneOnFile };
+  const { id } = await organisation.createJob({ contacts: [frontDesk] });
+  await eraseMember(employee);
+  expect((await admin.call(jobRoutes.getJob, { params: { id } })).contacts).toMatchObject([frontDesk]);
 });
 
 test("an erased membership cannot be reactivated, and its address can be invited again", async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
+import { removeJobContacts } from "./removeJobContacts";
 
 /** Moves the membership to an empty user of its own, so that the same address can be invited again. */
 async function detachMembership(db: Db, membershipId: string, now: string): Promise<void> {
@@ -51,7 +52,7 @@ export async function eraseContactDetails(
   // The locks keep the set of active memberships fixed until the commit.
   const user = await db
     .selectFrom("users")
-    .select(["email", "phone"])
+    .select(["name", "email", "phone"])
     .where("id", "=", userId)
     .forUpdate()
     .executeTakeFirst();
@@ -59,21 +60,23 @@ export async function eraseContactDetails(
   if (!user) return;
   const memberships = await db
     .selectFrom("memberships")
-    .select(["id", "orgId", "active", "invitedEmail", "phone"])
+    .select(["id", "orgId", "active", "name", "invitedEmail", "phone"])
     .where("userId", "=", userId)
     .forUpdate()
     .execute();
   const keepsUser = memberships.some(({ id, active }) => active && id !== membershipId);
   const erasedMemberships = memberships.filter(({ id }) => !keepsUser || id === membershipId);
   const emails = [user.email, ...erasedMemberships.map(({ invitedEmail }) => invitedEmail)];
-  const phones = [user, ...erasedMemberships].map(({ phone }) => phone);
+  const orgIds = erasedMemberships.map(({ orgId }) => orgId);
+  const identities = [user, ...erasedMemberships];
 
   for (const { id } of erasedMemberships) await detachMembership(db, id, now);
-  await redactWriteReceipts(
-    db,
-    erasedMemberships.map(({ orgId }) => orgId),
-    [...emails, ...phones]
-  );
+  const jobContacts = await removeJobContacts(db, orgIds, emails, identities);
+  await redactWriteReceipts(db, orgIds, [
+    ...emails,
+    ...identities.map(({ phone }) => phone),
+    ...jobContacts.flatMap(({ email, phone }) => [email, phone])
+  ]);
   if (keepsUser) return;
   await discardUnsentMail(db, userId, emails);
   // Cascades to tokens, mailed challenges and push installations.

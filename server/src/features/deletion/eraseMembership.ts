@@ -1,3 +1,4 @@
+import { jobTopic } from "@crewpost/core/jobs/routes";
 import { membershipTopic } from "@crewpost/core/memberships/routes";
 import { recordAuditEvents } from "../../shared/audit/recordAuditEvents";
 import type { MemberContext } from "../../shared/http/bindRoute";
@@ -17,5 +18,6 @@ export async function eraseMembership(context: MemberContext, membershipId: stri
   await context.emitEvent("membershipErased", { membershipId });
   await recordAuditEvents(context, [{ action: "membership.erased", subjectId: membershipId, details: {} }]);
   context.publishChange(membershipTopic);
+  context.publishChange(jobTopic);
   context.revalidateSockets({ userId });
 }

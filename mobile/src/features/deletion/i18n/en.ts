@@ -7,7 +7,7 @@ export const en = {
     title: "What is erased",
     location: "The GPS coordinates recorded with your work",
     inbox: "Your inbox",
-    contact: "Your e-mail address and phone number in this organisation's list of people",
+    contact: "Your e-mail address and phone number in this organisation's lists of people and site contacts",
     account: "Your sign-in and contact details, unless you still use Crewpost with another organisation"
   },
   kept: {

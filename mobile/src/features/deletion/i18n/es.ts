@@ -9,7 +9,7 @@ export const es: typeof en = {
     title: "Qué se borra",
     location: "Las coordenadas GPS registradas con tu trabajo",
     inbox: "Tu buzón",
-    contact: "Tu correo y tu teléfono en la lista de personas de esta organización",
+    contact: "Tu correo y tu teléfono en las listas de personas y de contactos de esta organización",
     account: "Tus datos de acceso y de contacto, salvo que sigas usando Crewpost con otra organización"
   },
   kept: {
