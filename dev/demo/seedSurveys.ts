@@ -24,7 +24,7 @@ async function submitResponses({ server }: Demo, survey: Survey, responses: Demo
 }
 
 export async function seedSurveys(demo: Demo): Promise<void> {
-  const { server, now, admin, supervisor, employee, guard, customer } = demo;
+  const { server, now, admin, employee, guard, customer } = demo;
   const { tower, plaza, clinic, warehouse } = demo.jobs;
   const jobIds = Object.values(demo.jobs).map(({ id }) => id);
   const today = getLocalDate(now, demoTimeZone);
@@ -61,8 +61,7 @@ export async function seedSurveys(demo: Demo): Promise<void> {
     [clinicContact, clinic, 5, "Entrances", "Nothing. Rosa is wonderful."],
     [warehouseContact, warehouse, 5, "Loading dock", null],
     [employee, tower, 4, "Restrooms", "A second vacuum on the upper floors would save many trips."],
-    [guard, warehouse, 4, "Loading dock", "The light over dock 6 has been out for two weeks."],
-    [supervisor, plaza, 4, "Entrances", null]
+    [guard, warehouse, 4, "Loading dock", "The light over dock 6 has been out for two weeks."]
   ]);
 
   server.clock.setInstant(addMilliseconds(now, -4 * dayMs));

@@ -126,7 +126,8 @@ export const surveyRoutes = {
     summary: "Returns one response with the questions as they were asked",
     access: readerAccess,
     response: surveyResponseSchema,
-    topics: [surveyResponseTopic]
+    topics: [surveyResponseTopic],
+    offlineCache: "evictable"
   }),
   getSurveyResults: defineRoute({
     method: "GET",

@@ -8,7 +8,7 @@ import { fetchPage } from "../../shared/database/fetchPage";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { selectResponses } from "./responseQueries";
 import { questionsColumn, selectSurveys } from "./surveyQueries";
-import { matchesReadableResponses, matchesSurveyAudience } from "./surveyVisibility";
+import { matchesReadableResponses, matchesRespondentJobs, matchesSurveyAudience } from "./surveyVisibility";
 
 export async function listAssignments(
   { db, member, now }: MemberContext,
@@ -19,7 +19,7 @@ export async function listAssignments(
     .innerJoin("jobs", "jobs.id", "surveyJobs.jobId")
     .select(["jobs.id", "jobs.name", "jobs.timezone"])
     .where("surveyJobs.surveyId", "=", sql.ref<string>("surveys.id"))
-    .where(isAnyOf("surveyJobs.jobId", member.jobIds ?? []))
+    .where(matchesRespondentJobs(member))
     .where("jobs.archivedAt", "is", null)
     .orderBy("jobs.sortName");
   const today = getLocalDate(now, member.organisation.timezone);

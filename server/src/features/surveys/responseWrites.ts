@@ -9,12 +9,11 @@ import {
   isSignatureMissing,
   isSurveyOpen
 } from "@crewpost/core/surveys/surveyRules";
-import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { storeSignature } from "../../shared/signatures/signatureStorage";
 import { getResponse } from "./responseQueries";
 import { questionsColumn } from "./surveyQueries";
-import { matchesSurveyAudience } from "./surveyVisibility";
+import { matchesRespondentJobs, matchesSurveyAudience } from "./surveyVisibility";
 
 export const responseOwnerType = "surveyResponse";
 
@@ -47,7 +46,7 @@ export async function submitResponse(
     .where("surveys.id", "=", input.surveyId)
     .where("surveyVersions.version", "=", input.surveyVersion)
     .where("surveyJobs.jobId", "=", input.jobId)
-    .where(isAnyOf("surveyJobs.jobId", member.jobIds ?? []))
+    .where(matchesRespondentJobs(member))
     .where(matchesSurveyAudience(member))
     .executeTakeFirstOrThrow(() => createNotFoundError("survey", input.surveyId));
   const submittedAt = deviceTime < now ? deviceTime : now;

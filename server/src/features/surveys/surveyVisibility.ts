@@ -8,6 +8,11 @@ export function matchesSurveyAudience({ role }: Member): RawBuilder<boolean> {
   return sql`surveys.audience in ('both', ${role === "customer" ? "customers" : "staff"})`;
 }
 
+/** A condition on `surveyJobs`: the member is asked about the job. An admin has no jobs of their own. */
+export function matchesRespondentJobs({ jobIds }: Member): RawBuilder<boolean> {
+  return isAnyOf("surveyJobs.jobId", jobIds ?? []);
+}
+
 /** A condition on `surveyResponses` that are already limited to the member's organisation. */
 export function matchesReadableResponses(member: Member): RawBuilder<boolean> {
   const isOwn = sql<boolean>`survey_responses.membership_id = ${member.id}`;
@@ -29,7 +34,7 @@ export function matchesReadableSurveys(member: Member): RawBuilder<boolean> {
   const isInOrganisation = sql<boolean>`surveys.org_id = ${member.orgId}`;
   if (!member.jobIds) return isInOrganisation;
   const isAtJobInScope = sql`surveys.id = any(array(
-    select distinct survey_id from survey_jobs where ${isAnyOf("surveyJobs.jobId", member.jobIds)}))`;
+    select distinct survey_id from survey_jobs where ${matchesRespondentJobs(member)}))`;
   const isAnswered = sql`surveys.id = any(array(
     select survey_id from survey_responses where membership_id = ${member.id} and ${matchesReadableResponses(member)}))`;
   const isForRole = member.role === "supervisor" ? sql`true` : matchesSurveyAudience(member);

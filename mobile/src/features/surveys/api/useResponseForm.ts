@@ -13,7 +13,7 @@ import { generateId } from "../../../shared/utils/generateId";
 import { responseWrite } from "./responseWrites";
 
 interface ResponseValues {
-  /** The chosen job's id. */
+  /** The chosen job's id. Someone with one job is not asked. */
   job: string;
   answers: AnswerValues;
 }
@@ -34,7 +34,7 @@ function createResponseSchema({
   return z.object({
     job: z
       .string()
-      .transform((jobId) => jobs.find(({ id }) => id === jobId))
+      .transform((jobId) => (jobs.length === 1 ? jobs[0] : jobs.find(({ id }) => id === jobId)))
       .pipe(z.custom<ParsedResponse["job"]>(Boolean, "required")),
     answers: createAnswersSchema(questions)
   });
@@ -48,8 +48,7 @@ export function useResponseForm(assignment: SurveyAssignment): ResponseForm {
     title,
     description,
     questions,
-    requiresSignature,
-    jobs
+    requiresSignature
   } = assignment;
   const { name: respondentName, role } = useMembership();
   const { clock } = useServices();
@@ -59,10 +58,7 @@ export function useResponseForm(assignment: SurveyAssignment): ResponseForm {
 
   const form = useSchemaForm({
     schema: createResponseSchema(assignment),
-    defaultValues: {
-      job: (jobs.length === 1 ? jobs[0]?.id : draft?.job) ?? "",
-      answers: draft?.answers ?? {}
-    },
+    defaultValues: draft ?? { job: "", answers: {} },
     async onSubmit({ job, answers }) {
       const body = {
         id: generateId(),

@@ -22,7 +22,8 @@ export const en = {
     draft: "Draft saved",
     onceHint: "You answer once, and your name is shown with your answers. A draft is saved as you go.",
     signatureHint: "You will sign at the end.",
-    job: "Which job are your answers about?",
+    job: "Which site are your answers about?",
+    chooseJob: "Choose the site, above question 1.",
     optional: "Optional",
     lowestRating: "Poor",
     highestRating: "Excellent",
@@ -99,9 +100,6 @@ export const en = {
     addChoice: "Add choice",
     removeChoice: "Remove choice {{number}}",
     required: "Answer required",
-    moveUp: "Move up",
-    moveDown: "Move down",
-    removeQuestion: "Remove question",
     removeQuestionTitle: "Remove this question?",
     addQuestion: "Add question",
     recipients: "Who is asked",
@@ -124,6 +122,7 @@ export const en = {
     sent: "Survey sent"
   },
   errors: {
+    too_many_questions: "A survey can have up to 50 questions.",
     too_few_choices: "Enter at least two choices.",
     duplicate_choice: "Make each choice different.",
     closing_date_past: "Choose today or a later date.",

@@ -26,6 +26,7 @@ export const es: typeof en = {
       "Respondes una sola vez y tu nombre aparece con tus respuestas. El borrador se guarda mientras avanzas.",
     signatureHint: "Firmarás al final.",
     job: "¿Sobre qué sitio respondes?",
+    chooseJob: "Elige el sitio, arriba de la pregunta 1.",
     optional: "Opcional",
     lowestRating: "Malo",
     highestRating: "Excelente",
@@ -102,9 +103,6 @@ export const es: typeof en = {
     addChoice: "Agregar opción",
     removeChoice: "Quitar la opción {{number}}",
     required: "Respuesta obligatoria",
-    moveUp: "Subir",
-    moveDown: "Bajar",
-    removeQuestion: "Quitar pregunta",
     removeQuestionTitle: "¿Quitar esta pregunta?",
     addQuestion: "Agregar pregunta",
     recipients: "A quién se pregunta",
@@ -127,6 +125,7 @@ export const es: typeof en = {
     sent: "Encuesta enviada"
   },
   errors: {
+    too_many_questions: "Una encuesta puede tener hasta 50 preguntas.",
     too_few_choices: "Escribe al menos dos opciones.",
     duplicate_choice: "Cada opción debe ser distinta.",
     closing_date_past: "Elige hoy o una fecha posterior.",

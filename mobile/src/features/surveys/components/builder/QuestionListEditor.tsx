@@ -1,3 +1,4 @@
+import { createFieldError } from "@crewpost/core/api/errors";
 import { maxQuestionCount } from "@crewpost/core/surveys/questions";
 import type { ReactNode } from "react";
 import { useFieldArray } from "react-hook-form";
@@ -6,8 +7,9 @@ import { useTranslate } from "../../../../shared/i18n/translation";
 import Button from "../../../../shared/ui/Button";
 import Card from "../../../../shared/ui/Card";
 import { confirmAction } from "../../../../shared/ui/confirmAction";
-import IconButton from "../../../../shared/ui/IconButton";
-import { blankQuestion, type BuilderForm } from "./builderForm";
+import { showErrorToast } from "../../../../shared/ui/toasts";
+import OrderActions from "../../../inspectionTemplates/components/OrderActions";
+import { blankQuestion, type BuilderForm, type BuilderValues } from "./builderForm";
 import QuestionFields from "./QuestionFields";
 
 interface QuestionListEditorProps {
@@ -16,7 +18,15 @@ interface QuestionListEditorProps {
 
 export default function QuestionListEditor({ form }: QuestionListEditorProps): ReactNode {
   const t = useTranslate();
-  const { fields, append, move, remove } = useFieldArray({ control: form.control, name: "questions" });
+  const { fields, insert, move, remove } = useFieldArray({ control: form.control, name: "questions" });
+
+  function insertQuestion(index: number, question: BuilderValues["questions"][number]): void {
+    if (fields.length < maxQuestionCount) insert(index, question, { focusName: `questions.${index}.text` });
+    else
+      showErrorToast(
+        createFieldError("questions", "too_many_questions", `the limit is ${maxQuestionCount} questions`)
+      );
+  }
 
   async function removeQuestion(index: number): Promise<void> {
     const text = form.getValues(`questions.${index}.text`);
@@ -30,51 +40,31 @@ export default function QuestionListEditor({ form }: QuestionListEditorProps): R
     if (isConfirmed) remove(index);
   }
 
-  const renderButtons = (index: number): ReactNode => (
-    <View className="flex-row gap-1">
-      <IconButton
-        icon="arrow-upward"
-        tone="neutral"
-        label={t("surveys.builder.moveUp")}
-        isDisabled={index === 0}
-        onPress={() => move(index, index - 1)}
-      />
-      <IconButton
-        icon="arrow-downward"
-        tone="neutral"
-        label={t("surveys.builder.moveDown")}
-        isDisabled={index === fields.length - 1}
-        onPress={() => move(index, index + 1)}
-      />
-      <IconButton
-        icon="delete-outline"
-        tone="danger"
-        label={t("surveys.builder.removeQuestion")}
-        onPress={() => removeQuestion(index)}
-      />
-    </View>
-  );
-
   return (
     <>
       {fields.map(({ id }, index) => {
         const title = t("surveys.questionNumber", { number: index + 1 });
         return (
           <View key={id} role="group" aria-label={title}>
-            <Card title={title} accessory={fields.length > 1 && renderButtons(index)}>
+            <Card title={title}>
               <QuestionFields form={form} index={index} />
+              <OrderActions
+                index={index}
+                count={fields.length}
+                onMove={move}
+                onDuplicate={() => insertQuestion(index + 1, form.getValues(`questions.${index}`))}
+                onRemove={removeQuestion}
+              />
             </Card>
           </View>
         );
       })}
-      {fields.length < maxQuestionCount && (
-        <Button
-          variant="soft"
-          icon="add"
-          label={t("surveys.builder.addQuestion")}
-          onPress={() => append(blankQuestion, { focusName: `questions.${fields.length}.text` })}
-        />
-      )}
+      <Button
+        variant="soft"
+        icon="add"
+        label={t("surveys.builder.addQuestion")}
+        onPress={() => insertQuestion(fields.length, blankQuestion)}
+      />
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { surveyInputSchema } from "@crewpost/core/surveys/schemas";
 import type { UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 
-type BuilderValues = z.input<typeof surveyInputSchema>;
+export type BuilderValues = z.input<typeof surveyInputSchema>;
 
 export type BuilderForm = UseFormReturn<BuilderValues, unknown, z.output<typeof surveyInputSchema>>;
 

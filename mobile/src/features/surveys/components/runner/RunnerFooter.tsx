@@ -23,8 +23,9 @@ export default function RunnerFooter({
   const answeredCount = questions.filter(({ id }) => answers[id]?.toString().trim()).length;
   const progressText = t("surveys.runner.progress", { answeredCount, questionCount: questions.length });
 
-  /** Names the questions, because a long survey hides them off screen. */
+  /** Names what is missing, because it is usually off screen. */
   function describeErrors(): string | null {
+    if (form.getFieldState("job").error) return t("surveys.runner.chooseJob");
     const { error } = form.getFieldState("answers");
     if (!error) return form.errorText;
     const numbers = questions.flatMap(({ id }, index) => (id in error ? [index + 1] : []));
