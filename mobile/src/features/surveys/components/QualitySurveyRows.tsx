@@ -17,7 +17,8 @@ export default function QualitySurveyRows(): ReactNode {
       <ListRow
         isPlain
         icon="poll"
-        title={t("surveys.link")}
+        title={t("surveys.title")}
+        subtitle={t("surveys.linkHint")}
         onPress={() => navigation.navigate("SurveyList")}
       />
     </>

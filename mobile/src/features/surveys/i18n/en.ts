@@ -2,7 +2,7 @@ export const en = {
   title: "Surveys",
   survey: "Survey",
   subtitle: "Ask customers and staff, and read the results",
-  link: "Surveys and results",
+  linkHint: "Answers and results",
   pendingTitle: "Surveys for you",
   audiences: { customers: "Customers", staff: "Staff", both: "Customers and staff" },
   status: { open: "Open", openUntil: "Open until {{date}}", closed: "Closed" },

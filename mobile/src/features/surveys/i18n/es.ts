@@ -4,7 +4,7 @@ export const es: typeof en = {
   title: "Encuestas",
   survey: "Encuesta",
   subtitle: "Pregunta a clientes y personal, y lee los resultados",
-  link: "Encuestas y resultados",
+  linkHint: "Respuestas y resultados",
   pendingTitle: "Encuestas para ti",
   audiences: { customers: "Clientes", staff: "Personal", both: "Clientes y personal" },
   status: { open: "Abierta", openUntil: "Abierta hasta el {{date}}", closed: "Cerrada" },
