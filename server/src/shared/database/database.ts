@@ -30,6 +30,8 @@ export function createDatabase(connectionString: string, logger: Logger): Databa
     max: 12,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
+    // Compiling a query takes about 100 ms, which is longer than any request's query runs.
+    options: "-c jit=off",
     types: createTypeParsers()
   });
   // An "error" event without a listener ends the process. The query in flight rejects separately.
