@@ -1,3 +1,4 @@
+import { attendanceRoutes } from "@crewpost/core/attendance/routes";
 import { scheduleRoutes } from "@crewpost/core/schedule/routes";
 import { alertNoShowsTask } from "@crewpost/server/features/attendance/alertNoShowsTask";
 import { expect } from "@playwright/test";
@@ -109,7 +110,7 @@ test("an employee reads this and next week offline without having opened them, a
   await expect(getText(page, "Your shift ended at 2:00 PM")).toBeVisible();
 });
 
-test("a no-show appears without a request, is pushed, and corrects itself when the punch arrives", async ({
+test("attendance advances from scheduled to late to absent by the device's clock", async ({
   server,
   crew,
   openApp
@@ -118,15 +119,24 @@ test("a no-show appears without a request, is pushed, and corrects itself when t
   const { page, context } = await openApp({ actor: crew.supervisor, startTime, path: "attendance" });
   await expect(getText(page, "Scheduled")).toBeVisible();
 
-  // The server's clock stays at 12:00, so these statuses cannot come from a response.
+  // A refetch after a reconnect gets the response of 12:00, so the later statuses cannot come from the server.
+  const json = await crew.supervisor.call(attendanceRoutes.listAttendance);
+  await page.route(/orgs.*attendance/, (route) => route.fulfill({ json }));
+  server.clock.setInstant(buildInstant("12:36"));
   await context.clock.fastForward("36:00");
   await expect(getText(page, "Late")).toBeVisible();
+  server.clock.setInstant(buildInstant("12:46"));
   await context.clock.fastForward("10:00");
   await expect(getText(page, "No punch received")).toBeVisible();
+});
 
-  await server.db.deleteFrom("pushInstallations").execute();
-  await page.goto("/app/today");
-  await expect(getButton(page, "Clock In")).toBeVisible();
+test("a no-show is pushed and shown on Today, and corrects itself when the punch arrives", async ({
+  server,
+  crew,
+  openApp
+}) => {
+  await crew.createShift(crew.ana, "12:30", "18:00");
+  const { page } = await openApp({ actor: crew.supervisor, startTime });
   await expect
     .poll(() => server.db.selectFrom("pushInstallations").select("token").execute())
     .toHaveLength(1);

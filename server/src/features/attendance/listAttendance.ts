@@ -23,17 +23,20 @@ function listActiveJobs({
 }: AttendanceRequest): Promise<Page<Omit<JobAttendance, "records">>> {
   const window = getAttendanceWindow(now);
   const shiftJobIds = db.selectFrom("shifts").select("shifts.jobId").where(matchesJobScope(member, "shifts"));
-  const unattendedJobIds = shiftJobIds
+  const unattendedJobs = shiftJobIds
+    .distinct()
     .where(matchesInterval({ start: now, end: now }))
-    .where(isShiftUnpunched);
+    .where(isShiftUnpunched)
+    .as("unattendedJobs");
   const hasRecentPunch = sql<boolean>`(select max(at) from punches where job_id = jobs.id)
     > ${addMilliseconds(window.start, -attendanceMarginMs)}`;
   const jobs = db
     .selectFrom("jobs")
+    .leftJoin(unattendedJobs, "unattendedJobs.jobId", "jobs.id")
     .select(["id", "name", "timezone"])
     .where(matchesJobScope(member, "jobs", "id"))
     .where((eb) => eb("id", "in", shiftJobIds.where(matchesInterval(window))).or(hasRecentPunch));
-  return fetchPage(jobs, query, [sql`(jobs.id not in ${unattendedJobIds})`, "sortName", "id"]);
+  return fetchPage(jobs, query, [sql`(unattended_jobs.job_id is null)`, "sortName", "id"]);
 }
 
 export async function listAttendance(request: AttendanceRequest): Promise<Page<JobAttendance>> {

@@ -1,9 +1,9 @@
 import type { Page } from "@crewpost/core/api/list";
 import { getCredentialStatus } from "@crewpost/core/compliance/credentialStatus";
+import { getWorkweek } from "@crewpost/core/hours/workweeks";
 import type { replacementRoutes } from "@crewpost/core/replacements/routes";
 import type { ReplacementCandidate } from "@crewpost/core/replacements/schemas";
-import { addDays, getWeekStart } from "@crewpost/core/time/dates";
-import { getLocalDate, resolveInstant } from "@crewpost/core/time/zones";
+import { getLocalDate } from "@crewpost/core/time/zones";
 import { sql } from "kysely";
 import { matchesPeopleScope } from "../../shared/authorization/scope";
 import { matchesSearch } from "../../shared/database/expressions";
@@ -19,12 +19,7 @@ export async function listCandidates(
   const { db, member, now, params, query } = context;
   const shift = await getShiftDetail(context, params.id);
   const shiftDate = getLocalDate(shift.start, shift.timezone);
-  const { timezone, workweekStartDay } = member.organisation;
-  const weekStart = getWeekStart(getLocalDate(shift.start, timezone), workweekStartDay);
-  const week = {
-    start: resolveInstant(weekStart, "00:00", timezone),
-    end: resolveInstant(addDays(weekStart, 7), "00:00", timezone)
-  };
+  const week = getWorkweek(getLocalDate(shift.start, member.organisation.timezone), member.organisation);
   const remainingTime = { start: shift.start > now ? shift.start : now, end: shift.end };
 
   const staffShifts = db

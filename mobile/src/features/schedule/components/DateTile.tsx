@@ -1,10 +1,9 @@
 import { getWeekday } from "@crewpost/core/time/dates";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { formatWeekday } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import { useToday } from "../../../shared/session/useCurrentWeekStart";
-import Text from "../../../shared/ui/Text";
+import CalendarTile from "../../../shared/ui/CalendarTile";
 
 interface DateTileProps {
   date: string;
@@ -14,14 +13,6 @@ interface DateTileProps {
 export default function DateTile({ date }: DateTileProps): ReactNode {
   const t = useTranslate();
   const isToday = date === useToday();
-  return (
-    <View className={`min-w-[52px] items-center rounded-tile px-1 py-1 ${isToday ? "bg-accent" : "bg-page"}`}>
-      <Text variant="badge" color={isToday ? "card" : "muted"}>
-        {isToday ? t("common.tabs.Today") : formatWeekday(getWeekday(date), "short")}
-      </Text>
-      <Text variant="heading" color={isToday ? "card" : "main"}>
-        {Number(date.slice(8))}
-      </Text>
-    </View>
-  );
+  const label = isToday ? t("common.tabs.Today") : formatWeekday(getWeekday(date), "short");
+  return <CalendarTile date={date} label={label} isHighlighted={isToday} />;
 }

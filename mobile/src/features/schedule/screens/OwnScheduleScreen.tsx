@@ -3,10 +3,10 @@ import { formatTimeRange } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import QueryView from "../../../shared/layout/QueryView";
 import Screen from "../../../shared/layout/Screen";
+import { useSelectedWeek } from "../../../shared/session/useSelectedWeek";
 import ListRow from "../../../shared/ui/ListRow";
 import WeekPicker from "../../../shared/ui/WeekPicker";
 import { useOwnShifts } from "../api/useOwnShifts";
-import { useWeekParam } from "../api/useWeekParam";
 import HorizonNotice from "../components/HorizonNotice";
 import ReminderNotice from "../components/ReminderNotice";
 import WeekAgenda from "../components/WeekAgenda";
@@ -14,7 +14,7 @@ import { describeWeek } from "../i18n/describeShift";
 
 export default function OwnScheduleScreen(): ReactNode {
   const t = useTranslate();
-  const [weekStart, setWeekStart] = useWeekParam();
+  const [weekStart, setWeekStart] = useSelectedWeek();
   const query = useOwnShifts(weekStart);
   return (
     <Screen title={t("schedule.own.title")} subtitle={query.data && describeWeek(query.data.items, t)}>
