@@ -204,4 +204,6 @@ test("acceptance 10: an offer goes to two employees and both accept; the first i
   await expect(getText(secondPage, "Shift already covered.")).toBeVisible();
   await expect(getText(page, "Ana Ruiz")).toBeVisible();
   expect(await listWeek(crew, "2027-01-11")).toMatchObject([{ status: "covered", employeeId: crew.ana.id }]);
+  await getButton(page, "Back").click();
+  await expect(getText(page, "Every shift has someone")).toBeVisible();
 });
