@@ -25,7 +25,7 @@ declare module "../../shared/registry/navigation" {
   interface ScreenParams {
     JobDetail: { jobId: string };
     AdminJobList: undefined;
-    JobEditor: { jobId?: string } | undefined;
+    JobEditor: { jobId?: string; section?: "location" } | undefined;
     JobArchive: { jobId: string };
   }
 }

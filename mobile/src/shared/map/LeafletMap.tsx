@@ -5,7 +5,7 @@ import type { DOMProps } from "expo/dom";
 import * as leaflet from "leaflet";
 import { type ReactNode, useEffect, useRef } from "react";
 import colors from "../theme/colors.json";
-import { labelHeight, mapHeight, type MapMarker, type MapScene, pinIcon } from "./mapScene";
+import { labelHeight, mapHeight, type MapMarker, type MapScene, mapSidePadding, pinIcon } from "./mapScene";
 
 function createMarkerElement({ label, color, labelInsets }: MapMarker): HTMLElement {
   const shadow = "box-shadow: 0 1px 3px rgb(0 0 0 / 35%)";
@@ -62,7 +62,7 @@ export default function LeafletMap({
     // The observer also reports the initial size. A screen that is covered by another has none.
     const observer = new ResizeObserver(() => {
       if (map.getContainer().clientWidth > 0)
-        map.invalidateSize().fitBounds(bounds, { animate: false, padding: [24, 0] });
+        map.invalidateSize().fitBounds(bounds, { animate: false, padding: [mapSidePadding, 0] });
     });
     observer.observe(map.getContainer());
     return () => observer.disconnect();

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import MapView, { Circle, type LatLng, Marker, UrlTile } from "react-native-maps";
 import { colors } from "../theme/theme";
 import Text from "../ui/Text";
-import { labelHeight, mapHeight, type MapScene } from "./mapScene";
+import { labelHeight, mapHeight, type MapScene, mapSidePadding } from "./mapScene";
 
 /** Appended to a hex colour: 14% opacity. */
 const fillAlpha = "24";
@@ -15,7 +15,12 @@ function convertToLatLng({ lat, lng }: Coordinates): LatLng {
 
 export default function MapCanvas({ region, geofence, markers, tileUrlTemplate }: MapScene): ReactNode {
   return (
-    <MapView region={region} userInterfaceStyle="light" style={{ height: mapHeight }}>
+    <MapView
+      region={region}
+      mapPadding={{ top: 0, bottom: 0, left: mapSidePadding, right: mapSidePadding }}
+      userInterfaceStyle="light"
+      style={{ height: mapHeight }}
+    >
       {tileUrlTemplate !== null && (
         <UrlTile urlTemplate={tileUrlTemplate} tileSize={512} shouldReplaceMapContent />
       )}

@@ -10,6 +10,8 @@ const labelGap = 11;
 
 export const mapHeight = 220;
 export const labelHeight = 20;
+/** Keeps the fitted region clear of the zoom buttons. */
+export const mapSidePadding = 44;
 
 export const pinIcon = {
   width: 30,

@@ -24,9 +24,10 @@ const amountNames = ["budgetAmount", "actualCost", "billedAmount"] as const;
 interface JobFormProps {
   /** Undefined creates a job. */
   job: Job | undefined;
+  startsWithLocation?: boolean;
 }
 
-export default function JobForm({ job }: JobFormProps): ReactNode {
+export default function JobForm({ job, startsWithLocation }: JobFormProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const sendWrite = useApiWrite();
@@ -36,6 +37,7 @@ export default function JobForm({ job }: JobFormProps): ReactNode {
     await sendWrite(jobRoutes.restoreJob, { params: { id } });
     showSuccessToast(t("jobs.archive.restored"));
   });
+  const locationFields = <LocationFields form={form} job={job} />;
   return (
     <FormScreen form={form} title={t(job ? "jobs.editor.edit" : "jobs.editor.add")} subtitle={job?.name}>
       {!!job?.archivedAt && (
@@ -49,6 +51,7 @@ export default function JobForm({ job }: JobFormProps): ReactNode {
           />
         </Notice>
       )}
+      {startsWithLocation && locationFields}
       <Card title={t("jobs.editor.site")}>
         <FormField form={form} name="name" component={TextField} kind="name" label={t("jobs.editor.name")} />
         <FormField
@@ -73,7 +76,7 @@ export default function JobForm({ job }: JobFormProps): ReactNode {
           label={t("jobs.editor.address")}
         />
       </Card>
-      <LocationFields form={form} job={job} />
+      {!startsWithLocation && locationFields}
       <Card title={t("jobs.accessNotes.title")}>
         <FormField
           form={form}

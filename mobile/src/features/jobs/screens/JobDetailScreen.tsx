@@ -24,7 +24,7 @@ export default function JobDetailScreen(): ReactNode {
   const query = useJob(jobId);
   const { summary } = query;
   const suggestion = usePinSuggestion(jobId);
-  const openEditor = (): void => navigation.navigate("JobEditor", { jobId });
+  const openEditor = (section?: "location"): void => navigation.navigate("JobEditor", { jobId, section });
   return (
     <Screen
       title={summary?.name ?? t("jobs.detail.title")}
@@ -35,7 +35,11 @@ export default function JobDetailScreen(): ReactNode {
       {suggestion && (
         <PinSuggestionNotice suggestion={suggestion}>
           {canEdit ? (
-            <Button size="small" label={t("jobs.pinSuggestion.review")} onPress={openEditor} />
+            <Button
+              size="small"
+              label={t("jobs.pinSuggestion.review")}
+              onPress={() => openEditor("location")}
+            />
           ) : (
             <Text variant="label">{t("jobs.pinSuggestion.askAdmin")}</Text>
           )}

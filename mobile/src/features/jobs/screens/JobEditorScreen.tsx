@@ -8,12 +8,12 @@ import JobForm from "../components/JobForm";
 
 export default function JobEditorScreen(): ReactNode {
   const t = useTranslate();
-  const { jobId: id } = useScreenParams<"JobEditor">();
+  const { jobId: id, section } = useScreenParams<"JobEditor">();
   const query = useApiQuery(jobRoutes.getJob, id ? { params: { id } } : null, { requiresFreshData: true });
   if (!id) return <JobForm job={undefined} />;
   return (
     <QueryScreen title={t("jobs.editor.edit")} query={query}>
-      {(job) => <JobForm job={job} />}
+      {(job) => <JobForm job={job} startsWithLocation={section === "location"} />}
     </QueryScreen>
   );
 }
