@@ -1,6 +1,6 @@
 import { jobRoutes } from "@crewpost/core/jobs/routes";
 import { calculateDistanceMeters, type Geofence } from "@crewpost/core/location/geofence";
-import { lazy, type ReactNode, Suspense, useState } from "react";
+import { lazy, type ReactNode, Suspense, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { useApiQuery } from "../api/useApiQuery";
 import { formatDistance } from "../i18n/format";
@@ -34,6 +34,8 @@ export default function GeofenceMap({
 }: GeofenceMapProps): ReactNode {
   const t = useTranslate();
   const [zoomIndex, setZoomIndex] = useState(defaultZoomIndex);
+  // Creating the map is slow, so the rest of the screen is painted first.
+  const isScreenPainted = useDeferredValue(true, false);
   const tileUrlTemplate = useApiQuery(jobRoutes.getMapSettings, {}).data?.tileUrlTemplate ?? null;
   const geofence = { lat, lng, geofenceMeters };
   const markers = buildMarkers(geofence, positions);
@@ -59,12 +61,16 @@ export default function GeofenceMap({
           <MapBackdrop />
           <ErrorBoundary renderFrame={() => <MapPlaceholder />}>
             <Suspense fallback={<MapPlaceholder />}>
-              <MapCanvas
-                region={region}
-                geofence={geofence}
-                markers={markers}
-                tileUrlTemplate={tileUrlTemplate}
-              />
+              {isScreenPainted ? (
+                <MapCanvas
+                  region={region}
+                  geofence={geofence}
+                  markers={markers}
+                  tileUrlTemplate={tileUrlTemplate}
+                />
+              ) : (
+                <MapPlaceholder />
+              )}
             </Suspense>
           </ErrorBoundary>
         </View>
