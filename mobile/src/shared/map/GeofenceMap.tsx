@@ -13,6 +13,8 @@ import MapBackdrop from "./MapBackdrop";
 import MapPlaceholder from "./MapPlaceholder";
 import { buildMarkers, fitRegion, mapHeight, type MapPosition } from "./mapScene";
 
+export type { MapPosition };
+
 const MapCanvas = lazy(() => import("./MapCanvas"));
 
 /** Factors by which the visible region exceeds its content, from zoomed in to zoomed out. */
