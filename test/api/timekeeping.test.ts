@@ -240,6 +240,37 @@ describe("the payroll export", () => {
     });
   });
 
+  test("more employees than fit one batch are each listed, approved and exported once, by name", async () => {
+    const expectedNames = Array.from({ length: 130 }, (_value, index) => `Worker ${100 + index}`);
+    await server.dependencies.database.pool.query(
+      `
+      with new_users as (
+        insert into users (email, name)
+        select gen_random_uuid() || '@example.com', name from unnest($1::text[]) as name returning *
+      ), new_memberships as (
+        insert into memberships (id, org_id, user_id, role, grants, name, invited_email)
+        select id, $2, id, 'employee', '{clock}', name, email from new_users returning *
+      )
+      insert into punches (id, org_id, employee_id, job_id, entry_id, type, out_reason, status, at, device_time,
+        received_at, in_geofence, flags)
+      select punch.id, org_id, member.id, $3, member.id, type, out_reason, 'accepted', at, at, at, true, '{}'
+      from new_memberships member, lateral (values
+        (member.id, 'in'::punch_type, null::punch_out_reason, timestamptz '2027-01-12 15:00Z'),
+        (gen_random_uuid(), 'out', 'end_of_shift', '2027-01-12 17:00Z')) as punch (id, type, out_reason, at)`,
+      [expectedNames, fixture.orgId, fixture.tower.id]
+    );
+
+    const listPage = (cursor) =>
+      fixture.admin.call(hoursRoutes.listTimesheets, { query: { weekStart, cursor } });
+    const firstPage = await listPage();
+    const items = [...firstPage.items, ...(await listPage(firstPage.nextCursor)).items];
+    expect(items.map(({ employeeName }) => employeeName)).toEqual(expectedNames);
+    expect(await approveWeek()).toEqual({ approvedCount: 130 });
+    expect(await exportLines(payrollRoutes.exportTotals)).toEqual(
+      expectedNames.map((name) => `,${name},2027-01-11,2027-01-17,2,0,2,0,Approved,0,0,`)
+    );
+  });
+
   test("a range of more than 6 workweeks is refused", async () => {
     await expect(exportLines(payrollRoutes.exportDetail, fixture.admin, 7)).rejects.toThrow("answered 400");
   });

@@ -9,7 +9,10 @@ import { loadTimeRecords } from "./loadTimeRecords";
 import { type Employee, selectEmployees } from "./timekeepingScope";
 
 /** Bounds the memory that a request holds, and how long it occupies the event loop at a time. */
-export const employeeBatchSize = 100;
+export const employeeBatchSize = 40;
+
+/** Lets PostgreSQL read the next batches while this process works on one. */
+const concurrentBatchCount = 3;
 
 export interface TimesheetSelection {
   period: PayPeriod;
@@ -57,6 +60,17 @@ export async function* iterateTimesheets(
     .orderBy("sortName")
     .orderBy("id")
     .execute();
-  for (let index = 0; index < employees.length; index += employeeBatchSize)
-    yield await loadTimesheets(context, employees.slice(index, index + employeeBatchSize), selection);
+  const pendingBatches: Promise<EmployeeTimesheets[]>[] = [];
+  try {
+    for (let index = 0; index < employees.length; index += employeeBatchSize) {
+      const batch = loadTimesheets(context, employees.slice(index, index + employeeBatchSize), selection);
+      // A failure is thrown when the batch's turn comes; until then it must not count as unhandled.
+      batch.catch(() => undefined);
+      if (pendingBatches.push(batch) === concurrentBatchCount) yield* pendingBatches.splice(0, 1);
+    }
+    yield* pendingBatches;
+  } finally {
+    // No query may outlive the request's transaction.
+    await Promise.allSettled(pendingBatches);
+  }
 }
