@@ -58,6 +58,27 @@ async function seedGapExceptions(demo: Demo, date: string): Promise<void> {
   ]);
 }
 
+async function seedReviewExceptions(demo: Demo, date: string): Promise<void> {
+  const lapsedApproval = createDemoDay(demo, "José", date);
+  await lapsedApproval.addEntry("11:00", "12:00", "travel");
+  await demo.supervisor.call(hoursRoutes.approveEntry, {
+    params: { entryId: await lapsedApproval.findPunchId("11:00") },
+    body: {
+      start: lapsedApproval.getInstant("11:00"),
+      paidUntil: lapsedApproval.getInstant("12:00"),
+      exceptions: ["no_return"]
+    }
+  });
+  await lapsedApproval.addEntry("12:30", "14:00", "end_of_shift", { job: demo.jobs.plaza });
+
+  const overlap = createDemoDay(demo, "Darnell", date);
+  await overlap.addEntry("10:00", "14:30");
+  await overlap.addEntry("13:00", "14:00", "end_of_shift", { job: demo.jobs.tower });
+  await overlap.changePunches("The gate log shows 11:45", [
+    { action: "edit", punchId: await overlap.findPunchId("14:30"), at: overlap.getInstant("11:45") }
+  ]);
+}
+
 async function seedCorrections(demo: Demo, date: string): Promise<void> {
   const answeredDay = createDemoDay(demo, "María", addDays(date, -1));
   await answeredDay.addEntry("10:20", "12:00", "travel");
@@ -102,5 +123,6 @@ export async function seedHours(demo: Demo): Promise<void> {
   const lastFinishedDaytime = getLocalDate(addMilliseconds(demo.now, -16 * hourMs), demoTimeZone);
   await seedPunchExceptions(demo, lastFinishedDaytime);
   await seedGapExceptions(demo, addDays(lastFinishedDaytime, -1));
+  await seedReviewExceptions(demo, addDays(lastFinishedDaytime, -1));
   await seedCorrections(demo, lastFinishedDaytime);
 }
