@@ -2,7 +2,7 @@ import { getCoordinates, getPresence } from "@crewpost/core/location/geofence";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useTranslate } from "../../../shared/i18n/translation";
-import GeofenceMap, { type MapPosition } from "../../../shared/map/GeofenceMap";
+import GeofenceMap from "../../../shared/map/GeofenceMap";
 import { useIsWideLayout } from "../../../shared/theme/theme";
 import Button from "../../../shared/ui/Button";
 import PunchEvidence from "./PunchEvidence";
@@ -29,11 +29,11 @@ export default function RowEvidence({ day, row }: RowReviewProps): ReactNode {
     );
   }
 
-  const positions = punches.flatMap((punch): MapPosition[] => {
+  const positions = punches.flatMap((punch) => {
     const coordinates = getCoordinates(punch);
     const label = t(punch.type === "in" ? "clock.punches.in" : "clock.punches.end_of_shift");
     const color = getPresence(punch.flags) === "on_site" ? "success" : "warning";
-    return coordinates ? [{ ...coordinates, accuracyM: punch.accuracyM, label, color }] : [];
+    return coordinates ? [{ ...coordinates, accuracyM: punch.accuracyM, label, color } as const] : [];
   });
   const isMapShown = isWide || isMapRequested || positions.some(({ color }) => color === "warning");
   const columnClass = isWide ? "flex-1 gap-2" : "gap-2";
