@@ -16,7 +16,7 @@ export async function createReport(
 ): Promise<FileResponse> {
   const content = await loadReportContent(context, inspectionId, language);
   const { texts, inspection, organisationName, formatInstant } = content;
-  const pdf = createPdf({
+  const pdf = await createPdf({
     lang: language,
     info: { Title: `${texts.title}: ${inspection.jobName}`, Author: organisationName }
   });

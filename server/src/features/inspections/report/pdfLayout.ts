@@ -1,6 +1,7 @@
 // Lengths are in PDF points, on a US Letter page.
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import type { Grade } from "@crewpost/core/inspections/scoring";
 import { create as parseFont } from "fontkit";
 import PDFDocument from "pdfkit";
@@ -63,9 +64,14 @@ interface TextOptions {
 
 const lineGap = 2;
 
-export function createPdf(options: Pick<PDFKit.PDFDocumentOptions, "info" | "lang">): Pdf {
+export async function createPdf(options: Pick<PDFKit.PDFDocumentOptions, "info" | "lang">): Promise<Pdf> {
   const pdf = new PDFDocument({ ...options, size: "LETTER", margin: pageMargin, bufferPages: true });
-  for (const [name, font] of Object.entries(fonts)) pdf.registerFont(name, font);
+  for (const [name, font] of Object.entries(fonts)) {
+    await yieldToEventLoop();
+    // A font's tables are parsed at its first use. Measuring here parses one font per turn of the event loop.
+    pdf.registerFont(name, font).font(name).widthOfString("Aa");
+  }
+  await yieldToEventLoop();
   return pdf;
 }
 
