@@ -104,6 +104,9 @@ test("a 40-item inspection survives a restart offline, arrives once, and its def
   await scoreItems(page, Array(8).fill(3), 31);
   await getButton(page, "Review").click();
   await expect(getButton(page, "Submit and sign")).toBeDisabled();
+  await getButton(page, "Keep scoring").click();
+  await expect(getItem(page, 39)).toBeInViewport();
+  await getButton(page, "Review").click();
   await getButton(page, "Mark as N/A").click();
   await submitSummary(page);
   await signOnPad(page);
@@ -147,8 +150,13 @@ test("a 40-item inspection survives a restart offline, arrives once, and its def
   const employeeDevice = await openApp({ actor: site.employee });
   const employeePage = employeeDevice.page;
   await expect(getText(employeePage, "Deficiencies to fix")).toBeVisible();
+  await employeePage.waitForFunction(
+    () =>
+      performance.getEntriesByType("resource").filter(({ name }) => name.endsWith("/thumbnail")).length >= 2
+  );
   await employeeDevice.setApiReachable(false);
   await getButton(employeePage, /^Item 1 /).click();
+  await expect(getThumbnails(employeePage).locator("img")).toHaveCount(1);
   await getButton(employeePage, "Start work").click();
   await getButton(employeePage, "Resolve").click();
   await fillFields(employeePage, { "What was done": "Shampooed" });
@@ -171,9 +179,13 @@ test("a 40-item inspection survives a restart offline, arrives once, and its def
 
 test("the customer signs off on the inspector's phone while it is offline", async ({ site, openApp }) => {
   const { page, setApiReachable } = await openApp({ actor: site.supervisor, path: `jobs/${site.job.id}` });
+  await page.waitForFunction(() =>
+    ["/inspection-templates", "/job-options"].every((path) => Object.keys(localStorage).join().includes(path))
+  );
+  await expect(getButton(page, "Start inspection")).toBeVisible();
+  await setApiReachable(false);
   await getButton(page, "Start inspection").click();
   await getButton(page, /^Test Checklist/).click();
-  await setApiReachable(false);
   await scoreItems(page, ["N/A", "N/A", "N/A"]);
   await getButton(page, "Review").click();
   await expect(getText(page, "Score at least one item.")).toBeVisible();
