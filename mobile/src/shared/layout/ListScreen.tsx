@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { Activity, type ReactNode } from "react";
+import { Activity, type ReactNode, useDeferredValue, useState } from "react";
 import { Platform, View } from "react-native";
 import type { ApiQuery } from "../api/useApiQuery";
 import QueryView from "./QueryView";
@@ -27,11 +27,15 @@ export default function ListScreen<Item extends { id: string }>({
   const columnClass = getColumnClass(frameProps.isWide);
   // On web a covered screen has no layout, so FlashList would measure its rows as 0 high and render them all.
   const isCovered = !useIsFocused() && Platform.OS === "web";
+  // A hidden FlashList throws if its data shrinks, so its items are held until one render after it is shown again.
+  const isHeld = useDeferredValue(isCovered) || isCovered;
+  const [heldItems, setHeldItems] = useState<readonly Item[] | null>(null);
+  if (isHeld !== (heldItems !== null)) setHeldItems(isHeld ? items : null);
   return (
     <ScreenFrame {...frameProps}>
       <Activity mode={isCovered ? "hidden" : "visible"}>
         <FlashList
-          data={items}
+          data={heldItems ?? items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <View className={`pt-2.5 ${columnClass}`}>{renderItem(item)}</View>}
           onEndReached={query.loadNextPage}
