@@ -61,7 +61,7 @@ test.each([
   "a message to %s reaches those in the sender's scope, as counted beforehand",
   async (_name, getTarget, expectedNames) => {
     const { recipientCount } = await people.sender.call(messageRoutes.countMessageRecipients, {
-      body: getTarget()
+      body: { target: getTarget() }
     });
     const { body: message } = await sendMessage(getTarget());
     const names = [];

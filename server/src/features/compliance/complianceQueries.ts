@@ -32,17 +32,25 @@ export async function listCompliance(
   context: MemberContext,
   { search, ...pageQuery }: PageQuery & { search?: string }
 ): Promise<Page<EmployeeCompliance>> {
+  const earliestExpiries = context.db
+    .selectFrom("credentials")
+    .select(({ fn }) => ["employeeId", fn.min("expiresOn").as("expiresOn")])
+    .where(matchesPeopleScope(context.member, "credentials"))
+    .groupBy("employeeId");
   let staff = context.db
     .selectFrom("memberships")
+    .leftJoin(earliestExpiries.as("expiries"), "expiries.employeeId", "memberships.id")
     .select(["id", "name", "employeeNumber"])
     .where(matchesPeopleScope(context.member, "memberships", "id"))
     .where("role", "<>", "customer")
     .where("active", "=", true);
   if (search)
     staff = staff.where(matchesSearch(sql`concat_ws(' ', sort_name, lower(employee_number))`, search));
-  const earliestExpiry = sql`coalesce(
-    (select min(expires_on) from credentials where employee_id = memberships.id), 'infinity')`;
-  const page = await fetchPage(staff, pageQuery, [earliestExpiry, "sortName", "id"]);
+  const page = await fetchPage(staff, pageQuery, [
+    sql`coalesce(expiries.expires_on, 'infinity')`,
+    "sortName",
+    "id"
+  ]);
   const credentials = await listCredentials(
     context,
     page.items.map(({ id }) => id)

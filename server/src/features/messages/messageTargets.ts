@@ -3,7 +3,7 @@ import { createNotFoundError } from "@crewpost/core/api/errors";
 import type { MessageTarget } from "@crewpost/core/messages/schemas";
 import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
 import type { Member } from "../../shared/authorization/authenticateToken";
-import { matchesJobMembers } from "../../shared/authorization/matchesJobMembers";
+import { selectJobMemberIds } from "../../shared/authorization/selectJobMemberIds";
 import { requireJobsInScope } from "../../shared/authorization/requireJobsInScope";
 import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
@@ -17,8 +17,9 @@ interface Recipient {
 }
 
 /** An admin has every job. */
-function matchesJobs(jobIds: readonly string[]): RawBuilder<boolean> {
-  return sql`(memberships.role = 'admin' or ${matchesJobMembers(jobIds)})`;
+function matchesJobs(orgId: string, jobIds: readonly string[]): RawBuilder<boolean> {
+  return sql`memberships.id in (
+    ${selectJobMemberIds(jobIds)} union all select id from memberships where org_id = ${orgId} and role = 'admin')`;
 }
 
 /** The active people, other than `sender`, who share a job with them. */
@@ -29,7 +30,7 @@ export function selectContacts(db: Db, sender: Member): SelectQueryBuilder<DB, "
     .where("memberships.orgId", "=", sender.orgId)
     .where("memberships.active", "=", true)
     .where("memberships.id", "<>", sender.id);
-  return sender.jobIds ? contacts.where(matchesJobs(sender.jobIds)) : contacts;
+  return sender.jobIds ? contacts.where(matchesJobs(sender.orgId, sender.jobIds)) : contacts;
 }
 
 export async function resolveRecipients(
@@ -40,7 +41,7 @@ export async function resolveRecipients(
   await requireJobsInScope(db, sender, jobIds);
   const isInGroup =
     jobIds.length > 0
-      ? sql<boolean>`(role = any(${roles.length > 0 ? roles : crewRoles}) and ${matchesJobs(jobIds)})`
+      ? sql<boolean>`(role = any(${roles.length > 0 ? roles : crewRoles}) and ${matchesJobs(sender.orgId, jobIds)})`
       : sql<boolean>`role = any(${roles})`;
   const recipients = await selectContacts(db, sender)
     .where((eb) => eb.or([isInGroup, isAnyOf("memberships.id", membershipIds)]))

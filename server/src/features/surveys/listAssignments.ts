@@ -3,6 +3,7 @@ import type { SurveyAssignment } from "@crewpost/core/surveys/schemas";
 import { getLocalDate } from "@crewpost/core/time/zones";
 import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
+import { matchesJobScope } from "../../shared/authorization/scope";
 import { isAnyOf } from "../../shared/database/expressions";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { MemberContext } from "../../shared/http/bindRoute";
@@ -20,6 +21,7 @@ export async function listAssignments(
     .select(["jobs.id", "jobs.name", "jobs.timezone"])
     .where("surveyJobs.surveyId", "=", sql.ref<string>("surveys.id"))
     .where(matchesRespondentJobs(member))
+    .where(matchesJobScope(member, "jobs", "id"))
     .where("jobs.archivedAt", "is", null)
     .orderBy("jobs.sortName");
   const today = getLocalDate(now, member.organisation.timezone);

@@ -1,7 +1,7 @@
 import { surveyGrant } from "@crewpost/core/surveys/routes";
 import type { Survey, SurveyAudience, SurveyTarget } from "@crewpost/core/surveys/schemas";
 import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
-import { matchesJobMembers } from "../../shared/authorization/matchesJobMembers";
+import { selectJobMemberIds } from "../../shared/authorization/selectJobMemberIds";
 import type { Db } from "../../shared/database/database";
 import type { DB } from "../../shared/database/schema.generated";
 
@@ -25,7 +25,7 @@ export function selectAudience(db: Db, { audience, jobIds }: SurveyTarget): Memb
   >`array(select id from jobs where id = any(${jobIds}::uuid[]) and archived_at is null)`;
   return db
     .selectFrom("memberships")
-    .where(matchesJobMembers(activeJobIds))
+    .where("memberships.id", "in", selectJobMemberIds(activeJobIds))
     .where(matchesAudience("memberships", audience))
     .where("role", "<>", "admin")
     .where("active", "=", true);

@@ -1,11 +1,11 @@
 import { type Expression, type RawBuilder, sql } from "kysely";
 
 /**
- * A `where` condition on `memberships`: the staff assigned to one of `jobIds`, and the customers who have one in scope.
+ * A subquery for the ids of the staff assigned to one of `jobIds`, and of the customers who have one in scope.
  * A customer without assignments has every job of their account.
  */
-export function matchesJobMembers(jobIds: readonly string[] | Expression<string[]>): RawBuilder<boolean> {
-  return sql`memberships.id in (
+export function selectJobMemberIds(jobIds: readonly string[] | Expression<string[]>): RawBuilder<string> {
+  return sql`(
     select assignee.id from jobs
     join membership_jobs on membership_jobs.job_id = jobs.id
     join memberships assignee on assignee.id = membership_jobs.membership_id
