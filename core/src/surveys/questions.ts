@@ -5,7 +5,6 @@ export const maxQuestionCount = 50;
 export const maxChoiceCount = 12;
 
 export const questionTypes = ["rating", "choice", "text"] as const;
-export type QuestionType = (typeof questionTypes)[number];
 
 export const ratings = [1, 2, 3, 4, 5] as const;
 
