@@ -41,8 +41,14 @@ export async function listInvoices(
   if (jobId) await getJobInScope(context.db, context.member, jobId);
   let query = selectInvoices(context).where((eb) => eb.and({ jobId, status }));
   if (search) {
-    const searchedText = sql<string>`concat_ws(' ', lower(number), jobs.sort_name, fold_text(customer_accounts.name))`;
-    query = query.where(matchesSearch(searchedText, search));
+    const matchingJobs = context.db
+      .selectFrom("jobs")
+      .select("id")
+      .where(matchesJobScope(context.member, "jobs", "id"))
+      .where(matchesSearch(sql`sort_name`, search));
+    query = query.where((eb) =>
+      eb.or([matchesSearch(sql`lower(number)`, search), eb("jobId", "in", matchingJobs)])
+    );
   }
   const page = await fetchPage(query, pageQuery, ["date", "number"], "desc");
   return { ...page, items: page.items.map(addPdfUrl) };

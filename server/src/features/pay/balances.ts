@@ -2,28 +2,39 @@ import { createNotFoundError } from "@crewpost/core/api/errors";
 import type { Page, PageQuery } from "@crewpost/core/api/list";
 import { payTopic } from "@crewpost/core/pay/routes";
 import type { BenefitBalance, EmployeeBalance } from "@crewpost/core/pay/schemas";
-import { sql } from "kysely";
+import { type SelectQueryBuilder, sql } from "kysely";
 import { recordAuditEvents } from "../../shared/audit/recordAuditEvents";
 import { insertRows } from "../../shared/database/bulkWrites";
 import { matchesSearch } from "../../shared/database/expressions";
 import { fetchPage } from "../../shared/database/fetchPage";
+import type { DB } from "../../shared/database/schema.generated";
 import type { MemberContext } from "../../shared/http/bindRoute";
 
 const balanceColumn = sql<BenefitBalance | null>`(
   select json_build_object('employeeId', employee_id, 'ptoHours', pto_hours::text, 'sickHours', sick_hours::text, 'asOf', as_of)
   from benefit_balances where employee_id = memberships.id)`.as("balance");
 
-export function listBalances(
+/** Includes former staff, whose pay records remain. */
+export function selectStaff(
   { db, member }: MemberContext,
+  search?: string
+): SelectQueryBuilder<DB, "memberships", object> {
+  const staff = db
+    .selectFrom("memberships")
+    .where("orgId", "=", member.orgId)
+    .where("role", "<>", "customer");
+  return search
+    ? staff.where(matchesSearch(sql`concat_ws(' ', sort_name, lower(employee_number))`, search))
+    : staff;
+}
+
+export function listBalances(
+  context: MemberContext,
   { id, search, ...page }: PageQuery & { id?: string; search?: string }
 ): Promise<Page<EmployeeBalance>> {
-  let query = db
-    .selectFrom("memberships")
+  const query = selectStaff(context, search)
     .select(["id", "name", "employeeNumber", "active", balanceColumn])
-    .where((eb) => eb.and({ orgId: member.orgId, id }))
-    .where("role", "<>", "customer");
-  if (search)
-    query = query.where(matchesSearch(sql`concat_ws(' ', sort_name, lower(employee_number))`, search));
+    .where((eb) => eb.and({ id }));
   return fetchPage(query, page, ["sortName", "id"]);
 }
 

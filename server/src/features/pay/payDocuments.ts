@@ -3,15 +3,16 @@ import type { Page } from "@crewpost/core/api/list";
 import { buildPath } from "@crewpost/core/api/route";
 import { payRoutes, payTopic } from "@crewpost/core/pay/routes";
 import type { PayDocument, PayUpload } from "@crewpost/core/pay/schemas";
-import { type Selectable, type SelectQueryBuilder, sql } from "kysely";
+import type { Selectable, SelectQueryBuilder } from "kysely";
 import { recordAuditEvents } from "../../shared/audit/recordAuditEvents";
 import { getEmployeeInScope } from "../../shared/authorization/scope";
-import { matchesSearch } from "../../shared/database/expressions";
+import { isAnyOf } from "../../shared/database/expressions";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { DB, PayDocuments } from "../../shared/database/schema.generated";
 import { attachFiles } from "../../shared/files/fileOwners";
 import { deleteFiles } from "../../shared/files/fileStorage";
 import type { HandlerContext, MemberContext } from "../../shared/http/bindRoute";
+import { selectStaff } from "./balances";
 
 type StoredPayDocument = Selectable<PayDocuments>;
 
@@ -41,11 +42,10 @@ export async function listOwnDocuments(
   return { ...page, items: page.items.map(addPdfUrl) };
 }
 
-export function listUploads({
-  db,
-  member,
-  query
-}: HandlerContext<typeof payRoutes.listPayUploads>): Promise<Page<PayUpload>> {
+export async function listUploads(
+  context: HandlerContext<typeof payRoutes.listPayUploads>
+): Promise<Page<PayUpload>> {
+  const { db, member, query } = context;
   let uploads = db
     .selectFrom("payDocuments")
     .innerJoin("memberships", "memberships.id", "payDocuments.employeeId")
@@ -53,9 +53,10 @@ export function listUploads({
     .select(["name as employeeName", "employeeNumber"])
     .where("payDocuments.orgId", "=", member.orgId);
   if (query.search) {
-    uploads = uploads
-      .where("memberships.orgId", "=", member.orgId)
-      .where(matchesSearch(sql`concat_ws(' ', sort_name, lower(employee_number))`, query.search));
+    // Given the ids, the planner reads those employees' documents instead of everyone's.
+    const employees = await selectStaff(context, query.search).select("id").execute();
+    const employeeIds = employees.map(({ id }) => id);
+    uploads = uploads.where(isAnyOf("employeeId", employeeIds));
   }
   return fetchPage(uploads, query, ["uploadedAt", "payDocuments.id"], "desc");
 }

@@ -3,12 +3,10 @@ import type { Invoice, InvoiceStatus } from "@crewpost/core/invoices/schemas";
 import { type ReactNode, useState } from "react";
 import { useAction, useApiWrite } from "../../../shared/api/useApiWrite";
 import { useFinishEditing } from "../../../shared/forms/useFinishEditing";
-import { joinDetails } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import Button from "../../../shared/ui/Button";
 import { confirmAction } from "../../../shared/ui/confirmAction";
 import IconButton from "../../../shared/ui/IconButton";
-import LabelledValue from "../../../shared/ui/LabelledValue";
 import Sheet from "../../../shared/ui/Sheet";
 import { showSuccessToast } from "../../../shared/ui/toasts";
 import InvoiceStatusField from "./InvoiceStatusField";
@@ -23,7 +21,7 @@ export default function ManageInvoiceButton({ invoice }: ManageInvoiceButtonProp
   const sendWrite = useApiWrite();
   const finishEditing = useFinishEditing();
   const [isOpen, setIsOpen] = useState(false);
-  const { id, number, customerName, jobName } = invoice;
+  const { id, number, customerName } = invoice;
 
   const statusChange = useAction(async (status: InvoiceStatus) => {
     setIsOpen(false);
@@ -52,7 +50,6 @@ export default function ManageInvoiceButton({ invoice }: ManageInvoiceButtonProp
       />
       {isOpen && (
         <Sheet title={t("invoices.numbered", { number })} onClose={() => setIsOpen(false)}>
-          <LabelledValue label={t("invoices.billedTo")} value={joinDetails(customerName, jobName)} />
           <InvoiceStatusField value={invoice.status} onChange={statusChange.run} />
           <Button
             variant="dangerSoft"
