@@ -80,7 +80,7 @@ test("an employee reads entered balances and a pay stub, and the phone keeps nei
   await expect(getText(page, "46.5 h")).toBeVisible();
   await expect(getText(page, "Balances as of Jan 3, 2027")).toBeVisible();
   await getButton(page, "Pay stubs").click();
-  await getButton(page, /^Jan 10, 2027/).click();
+  await getButton(page, /^Jan\s10,\s2027/).click();
   await expect(page.getByRole("region", { name: "Document" })).toContainText("Reference");
 
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/pay-documents|ptoHours/);

@@ -27,7 +27,7 @@ export default function IncrementalList<Item>({
           variant="plain"
           size="small"
           icon="expand-more"
-          label={t("imports.showMore", { count: nextCount })}
+          label={t("common.showMore", { count: nextCount })}
           onPress={() => setVisibleCount(visibleCount + pageSize)}
         />
       )}

@@ -11,6 +11,8 @@ import Button from "../../../shared/ui/Button";
 import Card from "../../../shared/ui/Card";
 import Text from "../../../shared/ui/Text";
 
+const nameColumnClass = "min-w-[128px] flex-1";
+
 interface ColumnGuideCardProps {
   kind: ImportKind;
 }
@@ -33,7 +35,7 @@ export default function ColumnGuideCard({ kind }: ColumnGuideCardProps): ReactNo
       />
       <View>
         <View className="flex-row gap-3 pb-2">
-          <Text variant="badge" color="muted" className="flex-1">
+          <Text variant="badge" color="muted" className={nameColumnClass}>
             {t("imports.column")}
           </Text>
           <Text variant="badge" color="muted" className="flex-1">
@@ -42,7 +44,7 @@ export default function ColumnGuideCard({ kind }: ColumnGuideCardProps): ReactNo
         </View>
         {Object.entries<Column>(importColumns[kind]).map(([key, column]) => (
           <View key={key} className="flex-row items-center gap-3 border-t border-hairline py-2">
-            <View className="min-w-[128px] flex-1">
+            <View className={nameColumnClass}>
               <Text variant="label" selectable>
                 {convertToSnakeCase(key)}
               </Text>

@@ -48,7 +48,10 @@ const rowFormatters = {
     asOf
   }: ImportValues<"balances"> & { employeeName: string }) => [
     employeeName,
-    translateText("pay.balances.summary", { ptoHours, sickHours }),
+    joinDetails(
+      translateText("pay.balances.ptoSummary", { ptoHours }),
+      translateText("pay.balances.sickSummary", { sickHours })
+    ),
     asOf && translateText("pay.balances.asOf", { date: formatDate(asOf, "year") })
   ]
 };

@@ -38,7 +38,6 @@ export const en = {
   newCustomers_other: "{{count}} new customers: {{list}}",
   ignoredColumns: "Columns not imported: {{list}}",
   skippedRows: "Rows skipped as totals or headings: {{list}}",
-  showMore: "Show {{count}} more",
   rowsTitle: "Check the rows",
   row: "Row {{rowNumber}}",
   newRow: "New",

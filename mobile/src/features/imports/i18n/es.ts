@@ -40,7 +40,6 @@ export const es: typeof en = {
   newCustomers_other: "{{count}} clientes nuevos: {{list}}",
   ignoredColumns: "Columnas que no se importan: {{list}}",
   skippedRows: "Filas omitidas por ser totales o encabezados: {{list}}",
-  showMore: "Mostrar {{count}} más",
   rowsTitle: "Revisa las filas",
   row: "Fila {{rowNumber}}",
   newRow: "Nuevo",

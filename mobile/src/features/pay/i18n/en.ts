@@ -50,7 +50,8 @@ export const en = {
     sickHours: "Sick hours",
     date: "As of",
     asOf: "Balances as of {{date}}",
-    summary: "PTO {{ptoHours}}\u00a0h · Sick\u00a0{{sickHours}}\u00a0h",
+    ptoSummary: "PTO {{ptoHours}} h",
+    sickSummary: "Sick {{sickHours}} h",
     none: "No balances yet",
     notPosted: "Your employer has not posted your PTO and sick balances.",
     import: "Import balances"

@@ -57,7 +57,8 @@ export const es: typeof en = {
     sickHours: "Horas por enfermedad",
     date: "A la fecha",
     asOf: "Saldos al {{date}}",
-    summary: "PTO {{ptoHours}}\u00a0h · Enfermedad\u00a0{{sickHours}}\u00a0h",
+    ptoSummary: "PTO {{ptoHours}} h",
+    sickSummary: "Enfermedad {{sickHours}} h",
     none: "Sin saldos",
     notPosted: "Tu empleador no ha publicado tus saldos de tiempo libre y por enfermedad.",
     import: "Importar saldos"

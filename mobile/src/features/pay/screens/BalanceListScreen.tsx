@@ -34,7 +34,10 @@ export default function BalanceListScreen(): ReactNode {
           onPress={() => navigation.navigate("BalanceEditor", { employeeId: id })}
         >
           {balance ? (
-            <Badge tone="accent" label={t("pay.balances.summary", balance)} />
+            <>
+              <Badge tone="accent" label={t("pay.balances.ptoSummary", balance)} />
+              <Badge tone="accent" label={t("pay.balances.sickSummary", balance)} />
+            </>
           ) : (
             <Badge label={t("pay.balances.none")} />
           )}
