@@ -6,6 +6,7 @@ export const en = {
   missingCount_one: "{{count}} missing",
   missingCount_other: "{{count}} missing",
   presentCount: "{{count}} at work",
+  showAll: "Show all {{count}}",
   seeAllMissing: "See everyone who is missing",
   empty: "Nobody is working right now",
   emptyHint: "Shifts and punches appear here from 12 hours before until 12 hours after.",

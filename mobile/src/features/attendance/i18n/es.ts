@@ -8,6 +8,7 @@ export const es: typeof en = {
   missingCount_one: "Falta {{count}}",
   missingCount_other: "Faltan {{count}}",
   presentCount: "{{count}} trabajando",
+  showAll: "Ver los {{count}}",
   seeAllMissing: "Ver a todos los que faltan",
   empty: "Nadie está trabajando ahora",
   emptyHint: "Los turnos y las marcaciones aparecen aquí desde 12 horas antes hasta 12 horas después.",
