@@ -21,6 +21,16 @@ module.exports = {
     testMatch: ["<rootDir>/src/**/*.test.tsx"],
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/test/mockNativeModules.ts"],
+    transform: {
+      // The preset's transform, with a plugin that lets Jest load lazy screens.
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        {
+          caller: { name: "metro", bundler: "jest", platform },
+          plugins: [require.resolve("@babel/plugin-transform-dynamic-import")]
+        }
+      ]
+    },
     moduleNameMapper: { "^axios$": require.resolve("axios/dist/browser/axios.cjs") },
     transformIgnorePatterns: [
       `node_modules/(?!${esmPackages.join("|")})`,

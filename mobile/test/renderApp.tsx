@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { cleanup, configure, render } from "@testing-library/react-native";
+import { cleanupAsync, configure, render, screen } from "@testing-library/react-native";
 import { Paths } from "expo-file-system";
 import { createApp } from "../src/app/createApp";
 import { createInMemoryServer } from "./createInMemoryServer";
@@ -8,8 +8,8 @@ import { createInMemoryServer } from "./createInMemoryServer";
 configure({ asyncUtilTimeout: 60_000 });
 
 const queryClients = [];
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   for (const queryClient of queryClients.splice(0)) queryClient.clear();
 });
 
@@ -63,7 +63,7 @@ export async function renderApp({
 
   /** Starts the app again with only what is on disk. Returns its new services. */
   function restartApp() {
-    cleanup();
+    screen.unmount();
     const { App, services } = createTestApp();
     render(<App />);
     return services;

@@ -141,6 +141,8 @@ export function createWriteQueue({
       );
     } catch (error) {
       if (!isRefusal(error)) throw error;
+      // An upload can be discarded with its record while it is being sent.
+      if (!findWrite(write.id)) return;
       if (!definition.settledErrorCodes?.includes(error.code)) {
         await saveWrite({ ...write, refusal: { status: error.status, code: error.code } });
         return onRefused?.(error);

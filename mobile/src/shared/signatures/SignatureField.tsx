@@ -20,7 +20,7 @@ export default function SignatureField({ value, onChange, error }: SignatureFiel
 
   return (
     <View
-      className={`max-h-80 flex-1 overflow-hidden rounded-card border bg-card ${error ? "border-danger" : "border-border"}`}
+      className={`max-h-80 min-h-[150px] flex-1 overflow-hidden rounded-card border bg-card ${error ? "border-danger" : "border-border"}`}
     >
       <View className="flex-1">
         <SignaturePad key={clearCount} onChange={onChange} />

@@ -2,7 +2,7 @@ import type { SignatureInput } from "@crewpost/core/signatures/schemas";
 import { hashSignedContent } from "@crewpost/core/signatures/signing";
 import { nameSchema } from "@crewpost/core/values/fields";
 import { type ReactNode, useEffect, useState } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { z } from "zod";
 import { decodeBase64 } from "../files/decodeBase64";
 import { saveUnsentFile } from "../files/saveUnsentFile";
@@ -12,10 +12,10 @@ import TextField from "../forms/TextField";
 import { useSchemaForm } from "../forms/useSchemaForm";
 import { useTranslate } from "../i18n/translation";
 import ScreenFrame, { getColumnClass, type ScreenFrameProps } from "../layout/ScreenFrame";
+import { useWriteIdentity } from "../offline/useWriteIdentity";
 import { useAppNavigation } from "../registry/navigation";
 import { useServices } from "../services";
 import Text from "../ui/Text";
-import { generateId } from "../utils/generateId";
 import SignatureField from "./SignatureField";
 
 const imageUrlSchema = z.string().refine(Boolean, "blank_signature");
@@ -29,7 +29,7 @@ interface SignatureScreenProps extends Pick<ScreenFrameProps, "title" | "subtitl
   onSign(signature: SignatureInput): Promise<unknown>;
 }
 
-/** It does not scroll, because a scroll view would take the pad's strokes for its own gestures. */
+/** Only a long statement scrolls, because a scroll view would take the pad's strokes for its own gestures. */
 export default function SignatureScreen({
   statement,
   asksForName,
@@ -39,17 +39,17 @@ export default function SignatureScreen({
 }: SignatureScreenProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const { fileStores, clock } = useServices();
+  const { fileStores } = useServices();
+  const createWriteIdentity = useWriteIdentity();
   // The signer has not seen a change that arrives while this screen is open.
   const [contentHash] = useState(() => hashSignedContent(signedContent));
   const form = useSchemaForm({
     schema: z.object({ signerName: asksForName ? nameSchema : z.string(), imageUrl: imageUrlSchema }),
     defaultValues: { signerName: "", imageUrl: "" },
     async onSubmit({ signerName, imageUrl }) {
-      const deviceTime = clock.getTime().at;
       const content = decodeBase64(imageUrl.slice(imageUrl.indexOf(",") + 1));
       const fileId = await saveUnsentFile(fileStores, { content, contentType: "image/png" });
-      await onSign({ id: generateId(), fileId, contentHash, deviceTime, signerName: signerName || null });
+      await onSign({ ...createWriteIdentity(), fileId, contentHash, signerName: signerName || null });
     }
   });
 
@@ -73,9 +73,11 @@ export default function SignatureScreen({
             label={t("files.signature.signerName")}
           />
         )}
-        <Text variant="label" color="muted">
-          {statement}
-        </Text>
+        <ScrollView tabIndex={0} className="grow-0">
+          <Text variant="label" color="muted">
+            {statement}
+          </Text>
+        </ScrollView>
         <FormField form={form} name="imageUrl" component={SignatureField} />
       </View>
     </ScreenFrame>

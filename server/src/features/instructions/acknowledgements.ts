@@ -3,6 +3,7 @@ import type { Page, PageQuery } from "@crewpost/core/api/list";
 import { acknowledgementTopic } from "@crewpost/core/instructions/routes";
 import type { InstructionReader } from "@crewpost/core/instructions/schemas";
 import { shiftScopeMarginHours } from "@crewpost/core/schedule/shiftMatching";
+import { clampToNow } from "@crewpost/core/time/clampToNow";
 import { addMilliseconds, hourMs } from "@crewpost/core/time/durations";
 import { getJobInScope, includeShiftJobs, isJobInScope } from "../../shared/authorization/scope";
 import { fetchPage } from "../../shared/database/fetchPage";
@@ -30,7 +31,7 @@ export async function recordAcknowledgement(
   const { db, member, now } = context;
   if (!isJobInScope(includeShiftJobs(member), jobId) && !(await hasWorkedAtJob(context, jobId)))
     throw createNotFoundError("job", jobId);
-  const acknowledgedAt = deviceTime < now ? deviceTime : now;
+  const acknowledgedAt = clampToNow(deviceTime, now);
   await db
     .insertInto("instructionAcknowledgements")
     .values({ orgId: member.orgId, jobId, employeeId: member.id, version, acknowledgedAt, receivedAt: now })

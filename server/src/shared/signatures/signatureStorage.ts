@@ -1,6 +1,7 @@
 import { HttpError } from "@crewpost/core/api/errors";
 import type { Signature, SignatureInput } from "@crewpost/core/signatures/schemas";
 import { buildSignature, hashSignedContent } from "@crewpost/core/signatures/signing";
+import { clampToNow } from "@crewpost/core/time/clampToNow";
 import { type RawBuilder, sql } from "kysely";
 import sharp from "sharp";
 import type { Db } from "../database/database";
@@ -37,7 +38,7 @@ export async function storeSignature(
   await attachFiles(context, owner, [input.fileId]);
   await assertNotBlank(db, input.fileId);
 
-  const deviceTime = input.deviceTime < now ? input.deviceTime : now;
+  const deviceTime = clampToNow(input.deviceTime, now);
   const { signerId, ...columns } = buildSignature({ ...input, deviceTime }, member);
   await db
     .insertInto("signatures")

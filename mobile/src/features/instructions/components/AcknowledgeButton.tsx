@@ -3,10 +3,9 @@ import type { ReactNode } from "react";
 import { useAction } from "../../../shared/api/useApiWrite";
 import { useTranslate } from "../../../shared/i18n/translation";
 import { useEnqueueWrite } from "../../../shared/offline/useQueue";
-import { useServices } from "../../../shared/services";
+import { useWriteIdentity } from "../../../shared/offline/useWriteIdentity";
 import Button from "../../../shared/ui/Button";
 import { showSuccessToast } from "../../../shared/ui/toasts";
-import { generateId } from "../../../shared/utils/generateId";
 import { acknowledgementWrite } from "../api/acknowledgementWrite";
 
 interface AcknowledgeButtonProps {
@@ -15,11 +14,11 @@ interface AcknowledgeButtonProps {
 
 export default function AcknowledgeButton({ instructions }: AcknowledgeButtonProps): ReactNode {
   const t = useTranslate();
-  const { clock } = useServices();
+  const createWriteIdentity = useWriteIdentity();
   const enqueueWrite = useEnqueueWrite();
   const { jobId, jobName, timezone, version } = instructions;
   const acknowledge = useAction(async () => {
-    const body = { id: generateId(), version, deviceTime: clock.getTime().at };
+    const body = { ...createWriteIdentity(), version };
     await enqueueWrite(
       acknowledgementWrite,
       { params: { jobId }, body },

@@ -1,0 +1,143 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import { clockRoutes } from "@crewpost/core/clock/routes";
+import { inspectionRoutes } from "@crewpost/core/inspections/routes";
+import { inspectionTemplateRoutes } from "@crewpost/core/inspectionTemplates/routes";
+import { setUpOrganisation } from "@crewpost/dev/api/setUpOrganisation";
+import { createSimulatedPhone } from "@crewpost/dev/simulation/createSimulatedPhone";
+import { punchWrite } from "@crewpost/mobile/src/features/clock/api/punchWrite";
+import { inspectionWrite } from "@crewpost/mobile/src/features/inspections/api/inspectionWrites";
+import { createUploadQueue } from "@crewpost/mobile/src/shared/files/createUploadQueue";
+import sharp from "sharp";
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { registerTestServer } from "../support/registerTestServer";
+
+const server = registerTestServer({ now: "2027-01-12T18:00:00Z" });
+const deviceTime = "2027-01-12T17:00:00Z";
+/** Noise of this size compresses to about 400 kB. */
+const photo = await sharp(randomBytes(900 * 720 * 3), { raw: { width: 900, height: 720, channels: 3 } })
+  .jpeg()
+  .toBuffer();
+
+let admin, job, template, phone;
+beforeEach(async () => {
+  const organisation = await setUpOrganisation(server);
+  admin = organisation.admin;
+  job = await organisation.createJob();
+  const items = Array.from({ length: 10 }, (_value, index) => ({
+    id: randomUUID(),
+    area: "Lobby",
+    text: `Item ${index}`
+  }));
+  template = await admin.call(inspectionTemplateRoutes.createTemplate, {
+    body: { id: randomUUID(), name: "Nightly", items }
+  });
+  phone = createSimulatedPhone(server.url, admin, [punchWrite, inspectionWrite]);
+  phone.interceptRequest = () => Promise.reject(new Error("the network is unreachable"));
+  await phone.startApp();
+});
+afterEach(() => {
+  phone.stopApp();
+  vi.useRealTimers();
+});
+
+async function savePhoto() {
+  const id = randomUUID();
+  await phone.fileStores.unsent.writeFile(id, { contentType: "image/jpeg", content: photo });
+  return id;
+}
+
+async function enqueueInspection(photoCount) {
+  const scores = await Promise.all(
+    template.items
+      .slice(0, photoCount)
+      .map(async ({ id }) => ({ itemId: id, score: 4, photo: await savePhoto() }))
+  );
+  const body = {
+    id: randomUUID(),
+    jobId: job.id,
+    templateId: template.id,
+    templateVersion: 1,
+    scores,
+    deviceTime
+  };
+  await phone.enqueueWrite(inspectionWrite, { body });
+  return body;
+}
+
+/** Returns the list to which the resource name of each answered request is appended. */
+async function restartOnline(beforeRequest = async (_resourceName) => {}) {
+  const resourceNames = [];
+  phone.stopApp();
+  phone.interceptRequest = async (config, sendRequest) => {
+    const resourceName = config.url.split("/")[3];
+    await beforeRequest(resourceName);
+    return sendRequest().finally(() => resourceNames.push(resourceName));
+  };
+  await phone.startApp();
+  return resourceNames;
+}
+
+const waitForEmptyQueue = () => expect.poll(() => phone.listWrites().length, { timeout: 240_000 }).toBe(0);
+const listUnsentIds = () => phone.fileStores.unsent.listKeys();
+
+test(
+  "a punch queued after 12 inspections with 10 photos of 400 kB each arrives first, and all 120 photos arrive",
+  { timeout: 300_000 },
+  async () => {
+    expect(photo.length).toBeGreaterThan(400_000);
+    for (let index = 0; index < 12; index++) await enqueueInspection(10);
+    await phone.enqueueWrite(punchWrite, {
+      body: { id: randomUUID(), jobId: job.id, type: "in", at: deviceTime }
+    });
+    const resourceNames = await restartOnline();
+    await waitForEmptyQueue();
+
+    expect([resourceNames[0], resourceNames.length]).toEqual(["punches", 133]);
+    const files = server.db.selectFrom("files").select("id").where("orgId", "=", admin.orgId);
+    expect(await files.where("ownerId", "is not", null).execute()).toHaveLength(120);
+    expect(await listUnsentIds()).toEqual([]);
+  }
+);
+
+test("a punch does not wait for a photo that is stuck in flight", async () => {
+  await enqueueInspection(1);
+  await restartOnline((name) => name === "files" && new Promise(() => {}));
+  await phone.enqueueWrite(punchWrite, {
+    body: { id: randomUUID(), jobId: job.id, type: "in", at: deviceTime }
+  });
+  await expect.poll(async () => (await admin.call(clockRoutes.getClockStatus)).punches).toHaveLength(1);
+});
+
+test("a photo that the server deleted before its record arrived is uploaded again on Retry", async () => {
+  const { id, scores } = await enqueueInspection(1);
+  await restartOnline(
+    (name) =>
+      name === "inspections" && server.db.deleteFrom("files").where("id", "=", scores[0].photo).execute()
+  );
+  await expect.poll(phone.listWrites).toMatchObject([{ refusal: { code: "file_missing" } }]);
+
+  await restartOnline();
+  await phone.uploadQueue.retryWrite(phone.listWrites()[0]);
+  await waitForEmptyQueue();
+  expect((await admin.call(inspectionRoutes.getInspection, { params: { id } })).scores[0]).toMatchObject(
+    scores[0]
+  );
+});
+
+test("discarding a record deletes its photos and uploads, and no others", async () => {
+  await enqueueInspection(2);
+  const discardedWrite = phone.listWrites().at(-1);
+  const { id, scores } = await enqueueInspection(1);
+  await phone.uploadQueue.discardWrite(discardedWrite);
+  expect(phone.listWrites().map((write) => write.id)).toEqual([scores[0].photo, id]);
+  expect(await listUnsentIds()).toEqual([scores[0].photo]);
+});
+
+test("after a month only a photo that no write or draft refers to is deleted", async () => {
+  const { scores } = await enqueueInspection(1);
+  const draftPhotoId = await savePhoto();
+  await savePhoto();
+  vi.setSystemTime(Date.now() + 30 * 86_400_000);
+  await createUploadQueue({ ...phone, getDrafts: () => [{ photos: [draftPhotoId] }] }).deleteAbandonedFiles();
+  expect(await listUnsentIds()).toEqual([scores[0].photo, draftPhotoId]);
+});
