@@ -1,8 +1,8 @@
-import { fileRoutes } from "@crewpost/core/files/routes";
 import { type InstructionAttachment, maxAttachmentsPerSection } from "@crewpost/core/instructions/schemas";
 import type { ReactNode } from "react";
-import { useAction, useApiWrite } from "../../../shared/api/useApiWrite";
+import { useAction } from "../../../shared/api/useApiWrite";
 import { pickDocuments } from "../../../shared/files/pickDocuments";
+import { useUploadPdf } from "../../../shared/files/useUploadPdf";
 import FieldFrame, { type FieldProps } from "../../../shared/forms/FieldFrame";
 import { useTranslate } from "../../../shared/i18n/translation";
 import Button from "../../../shared/ui/Button";
@@ -20,20 +20,18 @@ export default function AttachmentField({
   ...frameProps
 }: FieldProps<InstructionAttachment[]>): ReactNode {
   const t = useTranslate();
-  const sendWrite = useApiWrite();
+  const uploadPdf = useUploadPdf();
   const attachments = value ?? [];
   // The section can move or change during an upload.
   const appendRef = useLatestRef((attachment: InstructionAttachment) =>
     onChange([...attachments, attachment])
   );
   const addPdfs = useAction(async () => {
-    for (const { name, readContent } of await pickDocuments({
-      mimeTypes: ["application/pdf"],
-      allowsMultiple: true
-    })) {
+    const pdfs = await pickDocuments({ mimeTypes: ["application/pdf"], allowsMultiple: true });
+    for (const pdf of pdfs) {
       const fileId = generateId();
-      await sendWrite(fileRoutes.uploadFile, { params: { id: fileId }, body: await readContent() });
-      appendRef.current?.({ fileId, name: name.replace(/(\S)\.pdf$/i, "$1").slice(0, maxNameLength) });
+      await uploadPdf(fileId, pdf);
+      appendRef.current?.({ fileId, name: pdf.name.replace(/(\S)\.pdf$/i, "$1").slice(0, maxNameLength) });
     }
   });
   return (
