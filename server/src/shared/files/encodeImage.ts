@@ -4,23 +4,30 @@ import createConcurrencyLimit from "p-limit";
 import sharp, { type Metadata } from "sharp";
 
 const thumbnailSidePixels = 400;
-const maxInputSidePixels = 16_384;
 
-/** These bound the memory that decoding takes, however many uploads arrive at once. */
-const decodingLimits = {
-  /** A baseline JPEG is scaled down while it is read. */
-  scaled: { maxRgbPixelCount: 65_000_000, limitConcurrency: createConcurrencyLimit(2) },
-  /** A PNG or a progressive JPEG is decoded at its full size, in up to 2 bytes a channel. */
-  fullSize: { maxRgbPixelCount: 12_600_000, limitConcurrency: createConcurrencyLimit(1) }
-};
+// These limits bound the memory that decoding takes, however many uploads arrive at once.
+const maxInputSidePixels = 10_000;
+const maxBaselineJpegPixelCount = 65_000_000;
+/** Enough for 12 megapixels of 8-bit RGB. */
+const maxDecodedBytes = 37_000_000;
+const limitDecoding = createConcurrencyLimit(1);
 sharp.cache(false);
 
 function throwInvalidImageError(cause: Error): never {
   throw new HttpError(400, "invalid_image", `the image cannot be decoded: ${cause.message}`);
 }
 
-function assertDecodableSize({ width, height, channels }: Metadata, maxRgbPixelCount: number): void {
-  const maxPixelCount = (maxRgbPixelCount * 3) / Math.max(3, channels);
+/** A baseline JPEG is scaled down while it is read. Any other image is decoded at its full size. */
+function getMaxPixelCount({ format, isProgressive, channels, depth, chromaSubsampling }: Metadata): number {
+  if (format === "jpeg" && !isProgressive) return maxBaselineJpegPixelCount;
+  const samplesPerPixel = chromaSubsampling === "4:2:0" ? 1.5 : Math.max(3, channels);
+  const bytesPerSample = format === "png" && depth === "uchar" ? 1 : 2;
+  return Math.floor(maxDecodedBytes / (samplesPerPixel * bytesPerSample));
+}
+
+function assertDecodableSize(metadata: Metadata): void {
+  const { width, height } = metadata;
+  const maxPixelCount = getMaxPixelCount(metadata);
   if (width * height <= maxPixelCount && Math.max(width, height) <= maxInputSidePixels) return;
   throw new HttpError(
     413,
@@ -43,10 +50,8 @@ export async function encodeImage(image: Uint8Array): Promise<{ content: Buffer;
   const metadata = await sharp(image, { limitInputPixels: false, failOn: "error" })
     .metadata()
     .catch(throwInvalidImageError);
-  const isBaselineJpeg = metadata.format === "jpeg" && !metadata.isProgressive;
-  const { maxRgbPixelCount, limitConcurrency } = decodingLimits[isBaselineJpeg ? "scaled" : "fullSize"];
-  assertDecodableSize(metadata, maxRgbPixelCount);
-  return limitConcurrency(async () => {
+  assertDecodableSize(metadata);
+  return limitDecoding(async () => {
     const content = await resizeToJpeg(image, maxPhotoSidePixels).catch(throwInvalidImageError);
     return { content, thumbnail: await resizeToJpeg(content, thumbnailSidePixels) };
   });
