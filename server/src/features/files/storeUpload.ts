@@ -1,8 +1,8 @@
 import { createNotFoundError, HttpError } from "@crewpost/core/api/errors";
 import type { StoredFile } from "@crewpost/core/files/schemas";
+import { hashSha256 } from "../../shared/authorization/secrets";
 import { encodeImage } from "../../shared/files/encodeImage";
 import { assertCompletePdf, hasImageHeader, hasPdfHeader } from "../../shared/files/fileFormats";
-import { buildUploadColumns } from "../../shared/files/fileStorage";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { createIdConflictError } from "../../shared/http/idempotency";
 
@@ -24,10 +24,11 @@ export async function storeUpload(
   upload: Uint8Array
 ): Promise<StoredFile> {
   const { db, member, now } = context;
-  const uploadColumns = buildUploadColumns(context, upload);
+  const uploadHash = hashSha256(upload);
+  const encodedFile = await encodeUpload(upload);
   const insertedFile = await db
     .insertInto("files")
-    .values({ id, ...uploadColumns, ...(await encodeUpload(upload)) })
+    .values({ id, orgId: member.orgId, uploadedBy: member.id, uploadedAt: now, uploadHash, ...encodedFile })
     .onConflict((conflict) => conflict.doNothing())
     .returning(["id", "contentType", "byteCount"])
     .executeTakeFirst();
@@ -41,7 +42,7 @@ export async function storeUpload(
     .where("uploadedBy", "=", member.id)
     .returning(["id", "contentType", "byteCount", "uploadHash"])
     .executeTakeFirstOrThrow(() => createNotFoundError("file", id));
-  if (!existingFile.uploadHash.equals(uploadColumns.uploadHash)) throw createIdConflictError(id);
+  if (!existingFile.uploadHash.equals(uploadHash)) throw createIdConflictError(id);
   context.setStatus(200);
   return existingFile;
 }

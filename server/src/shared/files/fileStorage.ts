@@ -1,45 +1,10 @@
-import { randomUUID } from "node:crypto";
 import { createNotFoundError } from "@crewpost/core/api/errors";
 import type { FileResponse } from "@crewpost/core/api/route";
-import { type Insertable, sql } from "kysely";
-import { hashSha256 } from "../authorization/secrets";
+import { sql } from "kysely";
 import type { Db } from "../database/database";
 import { isAnyOf } from "../database/expressions";
-import type { Files } from "../database/schema.generated";
-import type { MemberContext } from "../http/bindRoute";
-import { assertCompletePdf } from "./fileFormats";
-import type { FileOwner } from "./fileOwners";
 
 const downloadChunkBytes = 512 * 1024;
-
-export function buildUploadColumns(
-  { member, now }: MemberContext,
-  upload: Uint8Array
-): Pick<Insertable<Files>, "orgId" | "uploadedBy" | "uploadedAt" | "uploadHash"> {
-  return { orgId: member.orgId, uploadedBy: member.id, uploadedAt: now, uploadHash: hashSha256(upload) };
-}
-
-/** Stores a PDF that arrived as the body of its record's own route. Returns the file's id. */
-export async function storePdf(
-  context: MemberContext,
-  owner: FileOwner,
-  content: Uint8Array
-): Promise<string> {
-  assertCompletePdf(content);
-  const id = randomUUID();
-  await context.db
-    .insertInto("files")
-    .values({
-      ...buildUploadColumns(context, content),
-      id,
-      ownerType: owner.type,
-      ownerId: owner.id,
-      contentType: "application/pdf",
-      content: sql`${content}`
-    })
-    .execute();
-  return id;
-}
 
 /** A download holds one chunk in memory, and no connection while the client reads. */
 async function* readChunks(db: Db, fileId: string, byteCount: number): AsyncIterable<Buffer> {
