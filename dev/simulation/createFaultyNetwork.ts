@@ -7,6 +7,7 @@ import type { ServerCluster } from "./startServerCluster";
 const faultProbability = 0.06;
 const maxDelayMs = 1500;
 
+/** A duplicated or delayed request counts only if a server answered it. */
 export interface NetworkFaultCounts {
   /** Only those of a committed write. */
   droppedResponses: number;
@@ -27,37 +28,34 @@ export function createFaultyNetwork(cluster: ServerCluster, getRandom: RandomSou
   const responseCountsByStatus: Record<number, number> = {};
   const requests: Promise<void>[] = [];
 
-  function injectFault(kind: keyof NetworkFaultCounts): boolean {
-    const isInjected = getRandom() < faultProbability;
-    if (isInjected) faultCounts[kind]++;
-    return isInjected;
-  }
-
-  function countResponse({ status }: AxiosResponse): void {
-    responseCountsByStatus[status] = (responseCountsByStatus[status] ?? 0) + 1;
-  }
+  const shouldInjectFault = (): boolean => getRandom() < faultProbability;
 
   return {
     faultCounts,
     responseCountsByStatus,
     waitForRequests: () => Promise.all(requests),
     async interceptRequest(_config, sendRequest) {
-      function deliverRequest(delayMs: number): Promise<AxiosResponse> {
+      function deliverRequest(delayMs: number, fault?: keyof NetworkFaultCounts): Promise<AxiosResponse> {
         const response = sleep(delayMs).then(() => sendRequest(cluster.selectUrl(getRandom())));
+        const countResponse = ({ status }: AxiosResponse): void => {
+          responseCountsByStatus[status] = (responseCountsByStatus[status] ?? 0) + 1;
+          if (fault) faultCounts[fault]++;
+        };
         requests.push(response.then(countResponse, () => undefined));
         return response;
       }
 
       // Half of the copies race the original. The others arrive among the phone's later writes.
-      if (injectFault("duplicatedRequests"))
-        void deliverRequest(getRandom() < 0.5 ? 0 : getRandom() * maxDelayMs);
-      if (injectFault("delayedRequests")) {
-        void deliverRequest(getRandom() * maxDelayMs);
+      if (shouldInjectFault())
+        void deliverRequest(getRandom() < 0.5 ? 0 : getRandom() * maxDelayMs, "duplicatedRequests");
+      if (shouldInjectFault()) {
+        void deliverRequest(getRandom() * maxDelayMs, "delayedRequests");
         throw new Error("request timed out before it was delivered");
       }
       const response = await deliverRequest(0);
-      if (response.status < 300 && injectFault("droppedResponses")) throw new Error("response was dropped");
-      return response;
+      if (response.status >= 300 || !shouldInjectFault()) return response;
+      faultCounts.droppedResponses++;
+      throw new Error("response was dropped");
     }
   };
 }

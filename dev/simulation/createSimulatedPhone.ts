@@ -9,6 +9,7 @@ import {
   type WriteQueue
 } from "@crewpost/mobile/src/shared/offline/createWriteQueue";
 import type { QueuedWrite, WriteDefinition } from "@crewpost/mobile/src/shared/offline/queuedWrite";
+import type { BackoffLimits } from "@crewpost/mobile/src/shared/offline/queuePolicy";
 import type { KeyValueStorage } from "@crewpost/mobile/src/shared/storage/keyValueStorage";
 import { type AxiosResponse, getAdapter, type InternalAxiosRequestConfig } from "axios";
 import type { Actor } from "../api/setUpOrganisation";
@@ -48,7 +49,8 @@ export interface SimulatedPhone extends AppInstance {
 export function createSimulatedPhone(
   baseUrl: string,
   { token, userId, orgId }: Pick<Actor, "token" | "userId" | "orgId">,
-  definitions: readonly WriteDefinition[]
+  definitions: readonly WriteDefinition[],
+  backoffLimits: BackoffLimits = { baseMs: 5, maxMs: 40 }
 ): SimulatedPhone {
   const values = new Map<string, string>();
   const fileStores = { unsent: createMemoryFileStore(), recent: createMemoryFileStore() };
@@ -80,7 +82,7 @@ export function createSimulatedPhone(
       storage,
       apiClient,
       definitions: [...definitions, createUploadWrite(fileStores.unsent)],
-      backoffLimits: { baseMs: 5, maxMs: 200 },
+      backoffLimits,
       async onSettled(write) {
         lifetime.signal.throwIfAborted();
         await uploadQueue.releaseFiles(write);

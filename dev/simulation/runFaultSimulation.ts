@@ -39,7 +39,7 @@ interface SimulationReport {
   faultCounts: NetworkFaultCounts &
     Record<"phoneRestarts" | "expiredTokens" | "killedProcesses" | "cutConnections", number>;
   responseCountsByStatus: Record<number, number>;
-  crashCount: number;
+  crashes: readonly string[];
   findings: AuditFindings & { unsent: string[] };
 }
 
@@ -109,7 +109,7 @@ async function runPhones(
     fileCount: expectedRecords.filter(({ key }) => key.startsWith("file ")).length,
     faultCounts: { ...network.faultCounts, ...faultCounts },
     responseCountsByStatus: network.responseCountsByStatus,
-    crashCount: cluster.getCrashCount(),
+    crashes: cluster.crashes,
     findings: {
       ...(await auditRecords(db, expectedRecords)),
       unsent: results.flatMap(({ unsent }) => unsent)

@@ -16,7 +16,9 @@ const restartProbability = 0.08;
 const tokenExpiryProbability = 0.02;
 /** A phone adds a write only while its queue is shorter, so that writes are in flight for the whole run. */
 const maxQueueLength = 6;
-const pollIntervalMs = 50;
+const pollIntervalMs = 200;
+/** Shorter than the app's, yet long enough that retries do not starve the database proxy in this process. */
+const backoffLimits = { baseMs: 50, maxMs: 4000 };
 
 export interface PhoneScenario extends Pick<WorkloadContext, "job" | "template"> {
   actor: Actor;
@@ -44,7 +46,7 @@ export interface PhoneResult {
 export async function runPhone(scenario: PhoneScenario): Promise<PhoneResult> {
   const { actor, writeCount, job, template, images, db, network, signal, getRandom } = scenario;
   const result: PhoneResult = { expectedRecords: [], unsent: [], restartCount: 0, expiredTokenCount: 0 };
-  const phone = createSimulatedPhone(scenario.serverUrl, actor, workloadWrites);
+  const phone = createSimulatedPhone(scenario.serverUrl, actor, workloadWrites, backoffLimits);
   let isSignedOut = false;
   // The writes are hours old when they are sent, so a time that the server took from its own clock cannot match.
   let deviceEpochMs = Date.now() - (writeCount + 10) * 10 * minuteMs;

@@ -7,8 +7,8 @@ export interface ServerCluster {
   selectUrl(fraction: number): string;
   /** Ends the oldest process with SIGKILL and starts a replacement. Returns false while none runs. */
   killProcess(): boolean;
-  /** How many processes ended without being killed. */
-  getCrashCount(): number;
+  /** The cause of each exit of a process that was not killed. */
+  crashes: readonly string[];
   stop(): Promise<void>;
 }
 
@@ -17,12 +17,20 @@ export async function startServerCluster(
 ): Promise<ServerCluster> {
   const runningServers = new Set<ServerProcess>();
   const startups: Promise<void>[] = [];
-  let crashCount = 0;
+  const crashes: string[] = [];
 
   async function startProcess(): Promise<void> {
     const server = await startServerProcess(...startArguments);
     runningServers.add(server);
-    server.process.on("exit", () => runningServers.delete(server) && handleCrash());
+    let exitCause = "no fatal error was logged";
+    server.process.stdout?.on("data", (chunk) => {
+      if (chunk.includes("uncaught error")) exitCause = String(chunk);
+    });
+    server.process.on("close", () => {
+      if (!runningServers.delete(server)) return;
+      crashes.push(exitCause);
+      replaceProcess();
+    });
   }
 
   function replaceProcess(): void {
@@ -31,13 +39,8 @@ export async function startServerCluster(
       startProcess()
         .catch(startProcess)
         .catch(startProcess)
-        .catch(() => void crashCount++)
+        .catch((error) => void crashes.push(String(error)))
     );
-  }
-
-  function handleCrash(): void {
-    crashCount++;
-    replaceProcess();
   }
 
   function stopProcess(server: ServerProcess): Promise<void> {
@@ -59,7 +62,7 @@ export async function startServerCluster(
       replaceProcess();
       return true;
     },
-    getCrashCount: () => crashCount,
+    crashes,
     async stop() {
       await Promise.all(startups);
       await Promise.all([...runningServers].map(stopProcess));

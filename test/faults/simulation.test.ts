@@ -15,7 +15,7 @@ test(
     });
     expect(report).toEqual({
       writeCount: 480,
-      crashCount: 0,
+      crashes: [],
       findings: { lost: [], duplicated: [], wrongTime: [], wrongContent: [], misnumbered: [], unsent: [] }
     });
     expect(responseCountsByStatus).not.toHaveProperty("500");

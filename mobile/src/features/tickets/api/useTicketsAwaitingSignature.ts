@@ -25,8 +25,8 @@ export function useTicketsAwaitingSignature(): {
     title: ticket.title,
     subtitle: joinDetails(
       formatTicketName(ticket, t),
-      ticket.jobName,
-      ticket.billable && formatMoney(ticket.total)
+      ticket.billable && formatMoney(ticket.total),
+      ticket.jobName
     ),
     open: () => navigation.navigate("Ticket", { ticketId: ticket.id })
   }));
