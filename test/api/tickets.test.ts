@@ -146,6 +146,14 @@ describe("editing", () => {
     expect(await getTicket(ticket)).toEqual(ticket);
   });
 
+  test("a removed photo is no longer served", async () => {
+    const ticket = await createTicket({ photos: [await uploadPhoto(employee)] });
+    await sendEdit(employee, ticket, { removedPhotos: ticket.photos });
+    expect((await supervisor.send(fileRoutes.getFile, { params: { id: ticket.photos[0] } })).status).toBe(
+      404
+    );
+  });
+
   test("a cancelled ticket refuses edits", async () => {
     const ticket = await createTicket();
     await sendEdit(supervisor, ticket, { action: "cancel" });
@@ -217,6 +225,9 @@ describe("signing", () => {
       buildRefusal(409, "ticket_signed")
     );
     expect(await getTicket(ticket)).toEqual(signedTicket);
+    expect(
+      (await employee.send(fileRoutes.getFile, { params: { id: signedTicket.signature.fileId } })).status
+    ).toBe(200);
     await expect
       .poll(() => [customer, employee].map(listPushTitles))
       .toEqual([["Ticket #1 needs your signature"], ["Test customer signed ticket #1"]]);

@@ -14,8 +14,11 @@ export const ticketsFeature: ServerFeature = {
     bindRoute(ticketRoutes.signTicket, signTicket)
   ],
   fileReadRules: {
-    ticket: async (context, id) =>
-      hasAccess(context.member, ticketRoutes.getTicket.access) &&
-      (await findTicket(context, id)) !== undefined
+    // A removed photo keeps its owner, and is no longer served.
+    async ticket(context, id, fileId) {
+      if (!hasAccess(context.member, ticketRoutes.getTicket.access)) return false;
+      const ticket = await findTicket(context, id);
+      return ticket?.photos.includes(fileId) || ticket?.signature?.fileId === fileId;
+    }
   }
 };
