@@ -1,3 +1,4 @@
+import { serializeCanonically } from "@crewpost/core/values/text";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import type { DefaultValues, FieldValues, UseFormReturn } from "react-hook-form";
@@ -49,9 +50,13 @@ export function useDraftForm<Input extends FieldValues, Output>({
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => void saveDraft({ initialValues, values })
+        callback({ values }) {
+          // An untouched form leaves no draft, which would later show outdated values.
+          const isChanged = serializeCanonically(values) !== serializeCanonically(initialValues);
+          void (isChanged ? saveDraft({ initialValues, values }) : deleteDraft());
+        }
       }),
-    [subscribe, saveDraft, initialValues]
+    [subscribe, saveDraft, deleteDraft, initialValues]
   );
 
   // An expired session also unmounts the form, but without this event.
