@@ -1,11 +1,14 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { AxiosResponse } from "axios";
+import pLimit from "p-limit";
 import type { RandomSource } from "./createRandomSource";
 import type { RequestInterceptor } from "./createSimulatedPhone";
 import type { ServerCluster } from "./startServerCluster";
 
 const faultProbability = 0.06;
 const maxDelayMs = 1500;
+/** More than both connection pools hold, and few enough that a slow machine does not spend its time on timeouts. */
+const maxConcurrentRequests = 32;
 
 /** A duplicated or delayed request counts only if a server answered it. */
 export interface NetworkFaultCounts {
@@ -27,6 +30,7 @@ export function createFaultyNetwork(cluster: ServerCluster, getRandom: RandomSou
   const faultCounts = { droppedResponses: 0, duplicatedRequests: 0, delayedRequests: 0 };
   const responseCountsByStatus: Record<number, number> = {};
   const requests: Promise<void>[] = [];
+  const limitConcurrency = pLimit(maxConcurrentRequests);
 
   const shouldInjectFault = (): boolean => getRandom() < faultProbability;
 
@@ -36,7 +40,9 @@ export function createFaultyNetwork(cluster: ServerCluster, getRandom: RandomSou
     waitForRequests: () => Promise.all(requests),
     async interceptRequest(_config, sendRequest) {
       function deliverRequest(delayMs: number, fault?: keyof NetworkFaultCounts): Promise<AxiosResponse> {
-        const response = sleep(delayMs).then(() => sendRequest(cluster.selectUrl(getRandom())));
+        const response = sleep(delayMs).then(() =>
+          limitConcurrency(() => sendRequest(cluster.selectUrl(getRandom())))
+        );
         const countResponse = ({ status }: AxiosResponse): void => {
           responseCountsByStatus[status] = (responseCountsByStatus[status] ?? 0) + 1;
           if (fault) faultCounts[fault]++;

@@ -86,15 +86,25 @@ async function runPhones(
     if (writeCount % writesPerCut === 0) faultCounts.cutConnections += databaseProxy.cutConnections();
   }
 
-  const environment = { ...scenario, serverUrl, db, network, signal, onWriteQueued: injectServerFaults };
-  const results = await Promise.all(
-    actors.map((actor, index) =>
-      runPhone({
-        ...environment,
-        actor,
-        writeCount: writesPerPhone,
-        getRandom: createRandomSource(`${seed} phone ${index}`)
-      })
+  const environment = {
+    ...scenario,
+    serverUrl,
+    network,
+    signal,
+    writeCount: writesPerPhone,
+    onWriteQueued: injectServerFaults
+  };
+  // The phones share one open connection, because opening another can time out while they all start.
+  const results = await db.connection().execute((connection) =>
+    Promise.all(
+      actors.map((actor, index) =>
+        runPhone({
+          ...environment,
+          actor,
+          db: connection,
+          getRandom: createRandomSource(`${seed} phone ${index}`)
+        })
+      )
     )
   );
   await network.waitForRequests();

@@ -28,7 +28,6 @@ export const lineAmountsSchema = z.object({
 export type LineAmounts = z.output<typeof lineAmountsSchema>;
 
 const lineSchema = lineAmountsSchema.extend({ id: idSchema, desc: itemTextSchema });
-export type TicketLine = z.output<typeof lineSchema>;
 
 function createItemListSchema<Item extends z.ZodType<{ id?: string }>>(
   itemSchema: Item,
