@@ -7,14 +7,19 @@ interface ConflictUse<P> {
   replacedPunches: P[];
 }
 
-/** The conflict as an `in` with its `out`, if the adjacent conflict at its job is the other half. */
-function findConflictPair<P extends TimelinePunch>(conflict: P, punches: readonly P[]): [P, P] | null {
+/** The conflict and the adjacent one at its job, oldest first, if the first has `firstType` and the second has not. */
+function findConflictPair<P extends TimelinePunch>(
+  conflict: P,
+  punches: readonly P[],
+  firstType: TimelinePunch["type"]
+): [P, P] | null {
   const conflicts = punches
     .filter(({ status, jobId }) => status === "conflict" && jobId === conflict.jobId)
     .sort((left, right) => compareInstants(left.at, right.at));
-  const inIndex = conflicts.findIndex(({ id }) => id === conflict.id) - (conflict.type === "in" ? 0 : 1);
-  const [inPunch, outPunch] = [conflicts[inIndex], conflicts[inIndex + 1]];
-  return inPunch?.type === "in" && outPunch?.type === "out" ? [inPunch, outPunch] : null;
+  const firstIndex =
+    conflicts.findIndex(({ id }) => id === conflict.id) - (conflict.type === firstType ? 0 : 1);
+  const [first, second] = [conflicts[firstIndex], conflicts[firstIndex + 1]];
+  return first?.type === firstType && second && second.type !== firstType ? [first, second] : null;
 }
 
 /**
@@ -36,7 +41,10 @@ export function planConflictUse<P extends TimelinePunch>(
       .map((punch) => ({ usedPunches: [conflict], replacedPunches: [punch] }))
   ];
 
-  const pair = findConflictPair(conflict, punches);
+  // An `out` and the `in` after it are a gap inside an accepted entry, as when a second phone syncs late.
+  const gap = findConflictPair(conflict, punches, "out");
+  if (gap) plans.unshift({ usedPunches: gap, replacedPunches: [] });
+  const pair = findConflictPair(conflict, punches, "in");
   if (pair) {
     const overlappedEntries = entries.filter(
       ({ inPunch, outPunch }) => inPunch.at < pair[1].at && (!outPunch || outPunch.at > pair[0].at)
