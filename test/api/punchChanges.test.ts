@@ -185,6 +185,20 @@ describe("a conflict", () => {
     ]);
   });
 
+  test.each(["out", "in"])(
+    "that is the %s of a break between two phones is used with its other half, and voids nothing",
+    async (type) => {
+      await fixture.sendPunch("in", "11 08:00");
+      const { inId } = await fixture.recordEntry("11 13:00", "11 17:00");
+      const outId = await fixture.sendPunch("out", "11 12:00", { outReason: "break" });
+      await fixture.sendChange([{ action: "use", punchId: type === "in" ? inId : outId }]);
+      expect(await fixture.getTimesheet()).toMatchObject({
+        paidSeconds: 28_800,
+        rows: [{ status: "ready" }, { status: "ready" }]
+      });
+    }
+  );
+
   test("that is dismissed is not accepted when it later fits", async () => {
     const { inId, outId } = await fixture.recordEntry("11 17:00", "11 23:00");
     const punchId = await fixture.sendPunch("in", "11 18:00");
@@ -245,6 +259,17 @@ describe("a correction", () => {
       body: { status, reason: "Asked the guard" }
     });
   const missedTimes = { inAt: parseTime("11 17:00"), outAt: parseTime("11 23:00") };
+
+  test("follows an entry that moved to another job while the correction was queued", async () => {
+    const { inId, outId } = await fixture.recordEntry("11 17:00", "11 22:00");
+    const jobId = fixture.plaza.id;
+    await fixture.sendChange([inId, outId].map((punchId) => ({ action: "edit", punchId, jobId })));
+    const { body } = await sendCorrection({ entryId: inId, outAt: parseTime("11 23:00") });
+    const plazaSupervisor = await fixture.createMember("supervisor", { jobIds: [jobId] });
+    expect((await plazaSupervisor.call(hoursRoutes.listPendingCorrections)).items).toMatchObject([
+      { id: body.id }
+    ]);
+  });
 
   test("for a missed entry adds it once accepted, which clears the shift with no punch", async () => {
     await fixture.createShift("11 17:00", "11 23:00");

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { createFieldError, createNotFoundError, HttpError } from "@crewpost/core/api/errors";
 import type { Page } from "@crewpost/core/api/list";
 import { exceedsSkewThreshold } from "@crewpost/core/clock/clockOffset";
+import type { Punch } from "@crewpost/core/clock/schemas";
 import { listAcceptedEntries } from "@crewpost/core/clock/timeEntries";
 import { buildEntryOperations, generatePunchIds } from "@crewpost/core/hours/entryOperations";
 import { type hoursRoutes, timeReviewTopic } from "@crewpost/core/hours/routes";
@@ -35,22 +36,23 @@ async function getWorkedJobTimeZone({ db, member }: MemberContext, jobId: string
   return job.timezone;
 }
 
-/** The entry may have been voided while the request was queued; the supervisor still gets the request. */
-async function getOwnEntryStart({ db, member }: MemberContext, entryId: string): Promise<string> {
-  const inPunch = await db
+/** The entry may have been voided or moved while the request was queued; its supervisor still gets the request. */
+function getOwnInPunch({ db, member }: MemberContext, entryId: string): Promise<Pick<Punch, "at" | "jobId">> {
+  return db
     .selectFrom("punches")
-    .select("at")
+    .select(["at", "jobId"])
     .where((eb) => eb.and({ id: entryId, employeeId: member.id, type: "in" }))
     .executeTakeFirstOrThrow(() => createNotFoundError("entry", entryId));
-  return inPunch.at;
 }
 
 export async function createCorrection(
   context: HandlerContext<typeof hoursRoutes.createCorrection>
 ): Promise<TimeCorrection> {
   const { db, member, body, now } = context;
-  const timeZone = await getWorkedJobTimeZone(context, body.jobId);
-  const start = body.entryId ? await getOwnEntryStart(context, body.entryId) : (body.inAt as string);
+  const { at: start, jobId } = body.entryId
+    ? await getOwnInPunch(context, body.entryId)
+    : { at: body.inAt as string, jobId: body.jobId };
+  const timeZone = await getWorkedJobTimeZone(context, jobId);
   for (const field of ["inAt", "outAt"] as const) {
     const at = body[field];
     if (at && at > now && exceedsSkewThreshold(getElapsedMs(now, at) / secondMs))
@@ -60,13 +62,14 @@ export async function createCorrection(
     .insertInto("timeCorrections")
     .values({
       ...body,
+      jobId,
       orgId: member.orgId,
       employeeId: member.id,
       date: getLocalDate(start, timeZone),
       createdAt: now
     })
     .execute();
-  context.publishChange(timeReviewTopic, { jobId: body.jobId, membershipIds: [member.id] });
+  context.publishChange(timeReviewTopic, { jobId, membershipIds: [member.id] });
   return selectCorrections(db).where("id", "=", body.id).executeTakeFirstOrThrow();
 }
 
