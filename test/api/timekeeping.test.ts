@@ -1,4 +1,5 @@
 import { hoursRoutes } from "@crewpost/core/hours/routes";
+import { jobRoutes } from "@crewpost/core/jobs/routes";
 import { membershipRoutes } from "@crewpost/core/memberships/routes";
 import { payrollRoutes } from "@crewpost/core/payroll/routes";
 import { beforeEach, describe, expect, test } from "vitest";
@@ -274,4 +275,15 @@ describe("the payroll export", () => {
   test("a range of more than 6 workweeks is refused", async () => {
     await expect(exportLines(payrollRoutes.exportDetail, fixture.admin, 7)).rejects.toThrow("answered 400");
   });
+});
+
+test("totals need an archived job in scope only for a period that has punches there", async () => {
+  const { id: jobId } = await fixture.createJob();
+  const actor = await fixture.createMember("employee", { jobIds: [jobId] });
+  await fixture.recordEntry("13 08:00", "13 16:00", { actor, jobId });
+  await fixture.admin.call(jobRoutes.archiveJob, { params: { id: jobId } });
+  const exportTotals = (weekStart) =>
+    fixture.supervisor.send(payrollRoutes.exportTotals, { query: { weekStart } });
+  expect((await exportTotals("2027-01-11")).body.code).toBe("whole_organisation_required");
+  expect((await exportTotals("2027-01-18")).status).toBe(200);
 });

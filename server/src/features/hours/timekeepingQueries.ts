@@ -62,7 +62,7 @@ export async function getTimekeepingSummary(
     exceptionCount: 0,
     approvableCount: 0,
     countsByException: {},
-    isWholeOrganisation: await hasWholeOrganisation(db, member)
+    isWholeOrganisation: await hasWholeOrganisation(db, member, period)
   };
   for await (const batch of iterateTimesheets(context, { period, jobIds })) {
     for (const { records, timesheets } of batch) {

@@ -59,13 +59,20 @@ export function requireManageableTime(member: Member, employeeId: string): void 
     );
 }
 
-export async function hasWholeOrganisation(db: Db, { orgId, jobIds }: Member): Promise<boolean> {
+/** Whether the member has every job in scope that is active, or that has a punch in `range`. */
+export async function hasWholeOrganisation(
+  db: Db,
+  { orgId, jobIds }: Member,
+  range: DateRange
+): Promise<boolean> {
   if (!jobIds) return true;
+  const { start, end } = getWidestInterval(range);
+  const hasPunch = sql<boolean>`(select min(at) from punches where job_id = jobs.id and at >= ${start}) <= ${end}`;
   const otherJob = await db
     .selectFrom("jobs")
     .select("id")
     .where("orgId", "=", orgId)
-    .where("archivedAt", "is", null)
+    .where((eb) => eb("archivedAt", "is", null).or(hasPunch))
     .where((eb) => eb.not(isAnyOf("id", jobIds)))
     .limit(1)
     .executeTakeFirst();

@@ -19,14 +19,14 @@ export const payrollFeature: ServerFeature = {
   routes: [
     bindRoute(payrollRoutes.exportTotals, async (context) => {
       const { db, member, query } = context;
-      if (!(await hasWholeOrganisation(db, member))) {
+      const period = getPayPeriod(query, member.organisation);
+      if (!(await hasWholeOrganisation(db, member, period))) {
         throw new HttpError(
           409,
           "whole_organisation_required",
           `membership ${member.id} lacks some jobs, and overtime is counted across all of them`
         );
       }
-      const period = getPayPeriod(query, member.organisation);
       const batches = iterateTimesheets(context, { period, jobIds: null });
       return createCsvFile(
         buildPayrollFileName("totals", period),
