@@ -201,3 +201,15 @@ describe("after the shift has started", () => {
     expect((await supervisor.call(scheduleRoutes.listOpenShifts)).items).toEqual([]);
   });
 });
+
+test.each(["application/json", "application/x-www-form-urlencoded"])(
+  "an acceptance without a body may have the content type %s",
+  async (contentType) => {
+    const { id } = await createOffer(ben);
+    const response = await fetch(`${server.url}/orgs/${ben.orgId}/replacement-offers/${id}/accept`, {
+      method: "POST",
+      headers: { authorization: `Bearer ${ben.token}`, "content-type": contentType }
+    });
+    expect(await response.json()).toMatchObject({ status: "filled" });
+  }
+);

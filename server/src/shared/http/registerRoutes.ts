@@ -39,6 +39,11 @@ async function authorizeRequest(
   return caller;
 }
 
+/** Many HTTP clients send a content type with every POST, and Fastify refuses an empty body that has one. */
+function removeEmptyBodyContentType({ headers }: FastifyRequest): void {
+  if (!headers["transfer-encoding"] && !Number(headers["content-length"])) delete headers["content-type"];
+}
+
 function createParamsSchema(route: Route): z.ZodType {
   return z.object(Object.fromEntries(listPathParamNames(route).map((name) => [name, idSchema])));
 }
@@ -83,6 +88,7 @@ export function registerRoutes(
       // Authorizing here refuses a request before its body is read.
       async onRequest(request, reply) {
         request.setDecorator("caller", await authorizeRequest(route, request, dependencies));
+        removeEmptyBodyContentType(request);
         await waitForLargeBodySlot(request, reply);
       },
       async handler(request, reply) {
