@@ -65,8 +65,8 @@ function isSupportedYear(isoText: string): boolean {
 /** The output is UTC with milliseconds, so instants compare correctly as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true, error: "invalid_time" })
-  .refine(isSupportedYear, "invalid_time")
-  .overwrite((text) => (text.length === 24 && text.endsWith("Z") ? text : new Date(text).toISOString()));
+  .overwrite((text) => (text.length === 24 && text.endsWith("Z") ? text : new Date(text).toISOString()))
+  .refine(isSupportedYear, "invalid_time");
 
 export const dateSchema = z.iso.date("invalid_date").refine(isSupportedYear, "invalid_date");
 
