@@ -118,3 +118,16 @@ test("the list pages through unacknowledged requests first, and closed ones last
     "14"
   ]);
 });
+
+test("history entries from a phone whose clock is fast take the time of receipt", async () => {
+  const deviceTime = "2027-01-14T01:30:00Z";
+  const { params, body } = buildStatusChange(
+    (await submitRequest(customer, { deviceTime })).id,
+    "acknowledged"
+  );
+  const { history } = await supervisor.call(requestRoutes.changeRequestStatus, {
+    params,
+    body: { ...body, deviceTime }
+  });
+  expect(history.map(({ at }) => at)).toEqual([now, now]);
+});

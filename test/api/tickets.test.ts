@@ -281,3 +281,11 @@ test(
     );
   }
 );
+
+test("a completion from a phone whose clock is fast takes the time of receipt", async () => {
+  const { body } = await sendEdit(employee, await createTicket(), {
+    action: "complete",
+    deviceTime: "2027-01-13T18:00:00.000Z"
+  });
+  expect(body.completedAt).toBe("2027-01-12T18:00:00.000Z");
+});

@@ -5,6 +5,7 @@ import {
   isWithinShiftScope,
   type ShiftInterval
 } from "../schedule/shiftMatching";
+import { clampToNow } from "../time/clampToNow";
 import { getElapsedMs, minuteMs } from "../time/durations";
 import { hasClockSkew } from "./clockOffset";
 import { hasPunchChanged, reconcilePunches, type TimelinePunch } from "./reconcilePunches";
@@ -59,7 +60,7 @@ function buildPunch(
   const job = context.jobs.find(({ id }) => id === jobId);
   if (!job) return null;
 
-  const nonFutureAt = input.at > context.receivedAt ? context.receivedAt : input.at;
+  const nonFutureAt = clampToNow(input.at, context.receivedAt);
   const at = closedInPunch && closedInPunch.at > nonFutureAt ? closedInPunch.at : nonFutureAt;
   const shiftMatch =
     input.type === "in" ? matchShift({ jobId, at }, context.shifts, context.lateThresholdMinutes) : null;

@@ -2,6 +2,7 @@ import { createNotFoundError, HttpError } from "@crewpost/core/api/errors";
 import { applyPunch, getPunchErrorCode } from "@crewpost/core/clock/applyPunch";
 import { type clockRoutes, ownPunchTopic, punchTopic } from "@crewpost/core/clock/routes";
 import type { Punch } from "@crewpost/core/clock/schemas";
+import { clampToNow } from "@crewpost/core/time/clampToNow";
 import { includeShiftJobs, isJobInScope } from "../../shared/authorization/scope";
 import type { HandlerContext } from "../../shared/http/bindRoute";
 import { createIdConflictError, hashRequest } from "../../shared/http/idempotency";
@@ -24,7 +25,7 @@ async function storePunch(context: PunchRequest): Promise<Punch> {
       punchId: body.id,
       jobId: body.jobId,
       inPunchId: body.inPunchId,
-      punchAt: body.at < now ? body.at : now
+      punchAt: clampToNow(body.at, now)
     });
     if (snapshot.isReplay) {
       const storedPunch = await db

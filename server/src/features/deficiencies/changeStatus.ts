@@ -8,6 +8,7 @@ import {
 import { deficiencyTopic } from "@crewpost/core/deficiencies/routes";
 import type { Deficiency, StatusChange } from "@crewpost/core/deficiencies/schemas";
 import { maxPhotosPerRecord } from "@crewpost/core/files/schemas";
+import { clampToNow } from "@crewpost/core/time/clampToNow";
 import { sql } from "kysely";
 import { requireAccess } from "../../shared/authorization/scope";
 import { attachFiles } from "../../shared/files/fileOwners";
@@ -43,7 +44,7 @@ export async function changeStatus(
   const transition = deficiencyTransitions[change.status];
   requireAccess(member, transition.access);
 
-  const at = change.deviceTime < now ? change.deviceTime : now;
+  const at = clampToNow(change.deviceTime, now);
   const deficiency = applyStatusChange(previous, { ...change, deviceTime: at }, member.name);
   if (countRemainingDeficiencyPhotos(deficiency) < 0)
     throw createFieldError(

@@ -6,7 +6,7 @@ import { deficiencyRoutes } from "@crewpost/core/deficiencies/routes";
 import type { Deficiency, DeficiencyEvent } from "@crewpost/core/deficiencies/schemas";
 import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
 import type { Member } from "../../shared/authorization/authenticateToken";
-import { getJobInScope, matchesJobScope } from "../../shared/authorization/scope";
+import { getJobInScope, matchesCustomerScope, matchesJobScope } from "../../shared/authorization/scope";
 import type { Db } from "../../shared/database/database";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { DB } from "../../shared/database/schema.generated";
@@ -37,9 +37,17 @@ export function isPastDueDate(now: string): RawBuilder<boolean> {
   return sql<boolean>`deficiencies.due_date < (${now}::timestamptz at time zone jobs.timezone)::date`;
 }
 
+/** A `where` condition on `deficiencies`, each of which belongs to the customer of its inspection. */
+export function matchesInspectionCustomer(member: Member): RawBuilder<boolean> {
+  return matchesCustomerScope(
+    member,
+    sql`(select customer_account_id from inspections where id = deficiencies.inspection_id)`
+  );
+}
+
 /** A `where` condition: the member's own deficiencies and, with the grant, those at the jobs in their scope. */
 export function isReadableBy(member: Member): RawBuilder<boolean> {
-  const isInScope = matchesJobScope(member, "deficiencies");
+  const isInScope = sql`${matchesJobScope(member, "deficiencies")} and ${matchesInspectionCustomer(member)}`;
   const hasGrant = hasAccess(member, deficiencyRoutes.listDeficiencies.access);
   const isStaff = member.role !== "customer";
   return sql<boolean>`(${hasGrant} and ${isInScope} or ${isStaff} and deficiencies.assignee_id = ${member.id})`;
@@ -87,7 +95,8 @@ export async function listDeficiencies(
 ): Promise<Page<Deficiency>> {
   let deficiencies = selectDeficiencies(db)
     .where(matchesJobScope(member, "deficiencies"))
-    .where(matchesJobScope(member, "jobs", "id"));
+    .where(matchesJobScope(member, "jobs", "id"))
+    .where(matchesInspectionCustomer(member));
   if (jobId) {
     await getJobInScope(db, member, jobId);
     deficiencies = deficiencies.where("jobId", "=", jobId);

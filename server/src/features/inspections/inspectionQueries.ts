@@ -6,7 +6,7 @@ import { inspectionRoutes } from "@crewpost/core/inspections/routes";
 import type { Inspection, InspectionSummary, ItemScore } from "@crewpost/core/inspections/schemas";
 import type { TemplateItem } from "@crewpost/core/inspectionTemplates/schemas";
 import { type SelectQueryBuilder, sql } from "kysely";
-import { getJobInScope, matchesJobScope } from "../../shared/authorization/scope";
+import { getJobInScope, matchesCustomerScope, matchesJobScope } from "../../shared/authorization/scope";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { DB } from "../../shared/database/schema.generated";
 import type { MemberContext } from "../../shared/http/bindRoute";
@@ -47,7 +47,8 @@ function selectSummaries({ db, member }: MemberContext): SummaryQuery {
       )
     ])
     .where(matchesJobScope(member, "inspections"))
-    .where(matchesJobScope(member, "jobs", "id"));
+    .where(matchesJobScope(member, "jobs", "id"))
+    .where(matchesCustomerScope(member, sql.ref("inspections.customerAccountId")));
 }
 
 function fetchNewest(inspections: SummaryQuery, pageQuery: PageQuery): Promise<Page<InspectionSummary>> {

@@ -4,25 +4,29 @@ import type { JobQuality, JobResults, RankingQuery } from "@crewpost/core/inspec
 import { type AreaTotal, calculateAreaScores } from "@crewpost/core/inspections/scoring";
 import { addMilliseconds, dayMs } from "@crewpost/core/time/durations";
 import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
-import { matchesJobScope } from "../../shared/authorization/scope";
+import { matchesCustomerScope, matchesJobScope } from "../../shared/authorization/scope";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { DB } from "../../shared/database/schema.generated";
 import type { MemberContext } from "../../shared/http/bindRoute";
-import { isPastDueDate } from "../deficiencies/deficiencyQueries";
+import { isPastDueDate, matchesInspectionCustomer } from "../deficiencies/deficiencyQueries";
 
 const meanPct = sql`round(avg(overall_pct::numeric), 2)::float8`;
-const unresolvedDeficiencies = sql`deficiencies where job_id = jobs.id and resolved_at is null`;
 
 /** A `from` clause for the inspections of the outer query's job in the period. */
-function buildPeriodSource(now: string, periodDays: number): RawBuilder<unknown> {
-  return sql`inspections where job_id = jobs.id and submitted_at > ${addMilliseconds(now, -periodDays * dayMs)}`;
+function buildPeriodSource({ member, now }: MemberContext, periodDays: number): RawBuilder<unknown> {
+  return sql`inspections
+    where job_id = jobs.id and submitted_at > ${addMilliseconds(now, -periodDays * dayMs)}
+      and ${matchesCustomerScope(member, sql.ref("inspections.customerAccountId"))}`;
 }
 
 function selectJobQuality(
-  { db, member, now }: MemberContext,
+  context: MemberContext,
   periodDays: number
 ): SelectQueryBuilder<DB, "jobs", JobQuality> {
-  const inspections = buildPeriodSource(now, periodDays);
+  const { db, member, now } = context;
+  const inspections = buildPeriodSource(context, periodDays);
+  const unresolvedDeficiencies = sql`deficiencies
+    where job_id = jobs.id and resolved_at is null and ${matchesInspectionCustomer(member)}`;
   return db
     .selectFrom("jobs")
     .select([
@@ -43,7 +47,7 @@ export function listJobRanking(
   { periodDays, order, ...pageQuery }: RankingQuery
 ): Promise<Page<JobQuality>> {
   const sign = sql.lit(order === "highest" ? -1 : 1);
-  const rankKey = sql`(select coalesce(${sign} * ${meanPct}, 'infinity') from ${buildPeriodSource(context.now, periodDays)})`;
+  const rankKey = sql`(select coalesce(${sign} * ${meanPct}, 'infinity') from ${buildPeriodSource(context, periodDays)})`;
   const jobs = selectJobQuality(context, periodDays).where("archivedAt", "is", null);
   return fetchPage(jobs, pageQuery, [rankKey, "sortName", "id"]);
 }
@@ -53,7 +57,7 @@ export async function getJobResults(
   jobId: string,
   periodDays: number
 ): Promise<JobResults> {
-  const inspections = buildPeriodSource(context.now, periodDays);
+  const inspections = buildPeriodSource(context, periodDays);
   const trend = sql<JobResults["trend"]>`(
     select coalesce(json_agg(days order by date), '[]')
     from (select (submitted_at at time zone jobs.timezone)::date as date, ${meanPct} as pct from ${inspections} group by 1) days)`;

@@ -8,7 +8,7 @@ import { inspectionTopic } from "@crewpost/core/inspections/routes";
 import type { Inspection, InspectionSummary } from "@crewpost/core/inspections/schemas";
 import { formatPct } from "@crewpost/core/inspections/scoring";
 import type { SignatureInput } from "@crewpost/core/signatures/schemas";
-import { matchesJobScope } from "../../shared/authorization/scope";
+import { getJobInScope, matchesJobScope } from "../../shared/authorization/scope";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { notifyMembers } from "../../shared/push/notifyMembers";
 import { listJobCustomerIds } from "../../shared/push/recipients";
@@ -68,13 +68,16 @@ export async function signInspection(
   const unsigned = await storeInspectionSignature(context, id, { ...input, signerName: null }, (inspection) =>
     getSignErrorCode(inspection, member.id)
   );
-  await db
+  const { customerAccountId } = await db
     .updateTable("inspections")
     .set({ status: "signed", signatureId: input.id })
     .where("id", "=", id)
-    .execute();
+    .returning("customerAccountId")
+    .executeTakeFirstOrThrow();
+  const job = await getJobInScope(db, member, unsigned.jobId);
   const signed: InspectionSummary = { ...unsigned, status: "signed" };
-  if (getSignOffErrorCode(signed) === null) await requestSignOff(context, signed);
+  if (getSignOffErrorCode(signed) === null && job.customerAccountId === customerAccountId)
+    await requestSignOff(context, signed);
   return signed;
 }
 

@@ -5,6 +5,7 @@ import type { Inspection, InspectionInput } from "@crewpost/core/inspections/sch
 import { calculateAreaTotals, calculateOverallPct, isFailed } from "@crewpost/core/inspections/scoring";
 import type { InspectionTemplate } from "@crewpost/core/inspectionTemplates/schemas";
 import { evaluateGeofence } from "@crewpost/core/location/geofence";
+import { clampToNow } from "@crewpost/core/time/clampToNow";
 import { getLocalDate } from "@crewpost/core/time/zones";
 import { getJobInScope } from "../../shared/authorization/scope";
 import { attachFiles } from "../../shared/files/fileOwners";
@@ -38,6 +39,7 @@ export async function submitInspection(context: MemberContext, input: Inspection
     id,
     orgId: member.orgId,
     jobId,
+    customerAccountId: job.customerAccountId,
     templateId,
     templateVersion,
     performedBy: member.id,
@@ -47,7 +49,7 @@ export async function submitInspection(context: MemberContext, input: Inspection
     overallPct: calculateOverallPct(scores) ?? 0,
     notes,
     deviceTime,
-    submittedAt: deviceTime < now ? deviceTime : now,
+    submittedAt: clampToNow(deviceTime, now),
     locationFlags,
     ...geofenceResult
   };

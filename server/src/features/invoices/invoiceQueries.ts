@@ -4,7 +4,7 @@ import { buildPath, type RouteResponse } from "@crewpost/core/api/route";
 import { invoiceRoutes } from "@crewpost/core/invoices/routes";
 import type { Invoice, InvoiceStatus } from "@crewpost/core/invoices/schemas";
 import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
-import { getJobInScope, matchesJobScope } from "../../shared/authorization/scope";
+import { getJobInScope, matchesCustomerScope, matchesJobScope } from "../../shared/authorization/scope";
 import { matchesSearch } from "../../shared/database/expressions";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { DB } from "../../shared/database/schema.generated";
@@ -12,12 +12,11 @@ import type { HandlerContext, MemberContext } from "../../shared/http/bindRoute"
 
 type StoredInvoice = Omit<Invoice, "pdfUrl"> & { orgId: string; fileId: string };
 
-/** A job can pass to another customer, so a customer's scope is checked against the invoice's own account too. */
 function selectInvoicesInScope({ db, member }: MemberContext): SelectQueryBuilder<DB, "invoices", object> {
-  const query = db.selectFrom("invoices").where(matchesJobScope(member, "invoices"));
-  return member.customerAccountId
-    ? query.where("invoices.customerAccountId", "=", member.customerAccountId)
-    : query;
+  return db
+    .selectFrom("invoices")
+    .where(matchesJobScope(member, "invoices"))
+    .where(matchesCustomerScope(member, sql.ref("invoices.customerAccountId")));
 }
 
 function selectInvoices(

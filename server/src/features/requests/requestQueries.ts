@@ -2,8 +2,8 @@ import { createNotFoundError } from "@crewpost/core/api/errors";
 import type { Page } from "@crewpost/core/api/list";
 import type { requestRoutes } from "@crewpost/core/requests/routes";
 import type { WorkRequest } from "@crewpost/core/requests/schemas";
-import type { SelectQueryBuilder } from "kysely";
-import { getJobInScope, matchesJobScope } from "../../shared/authorization/scope";
+import { type SelectQueryBuilder, sql } from "kysely";
+import { getJobInScope, matchesCustomerScope, matchesJobScope } from "../../shared/authorization/scope";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { DB } from "../../shared/database/schema.generated";
 import type { HandlerContext, MemberContext } from "../../shared/http/bindRoute";
@@ -12,16 +12,14 @@ type RequestQuery = SelectQueryBuilder<DB, "requests" | "jobs", WorkRequest>;
 
 /** The requests that the member may read. Those that staff submit are internal to the contractor. */
 function selectRequests({ db, member }: MemberContext): RequestQuery {
-  const requests = db
+  return db
     .selectFrom("requests")
     .innerJoin("jobs", "jobs.id", "requests.jobId")
     .selectAll("requests")
     .select(["requests.photoIds as photos", "jobs.name as jobName", "jobs.timezone"])
     .$narrowType<Pick<WorkRequest, "history">>()
-    .where(matchesJobScope(member, "requests"));
-  return member.role === "customer"
-    ? requests.where("requests.customerAccountId", "=", member.customerAccountId)
-    : requests;
+    .where(matchesJobScope(member, "requests"))
+    .where(matchesCustomerScope(member, sql.ref("requests.customerAccountId")));
 }
 
 export async function listRequests(

@@ -6,6 +6,7 @@ import {
 } from "@crewpost/core/requests/requestRules";
 import { type requestRoutes, requestTopic } from "@crewpost/core/requests/routes";
 import type { WorkRequest } from "@crewpost/core/requests/schemas";
+import { clampToNow } from "@crewpost/core/time/clampToNow";
 import { getJobInScope } from "../../shared/authorization/scope";
 import { attachFiles } from "../../shared/files/fileOwners";
 import type { HandlerContext } from "../../shared/http/bindRoute";
@@ -17,9 +18,10 @@ export async function submitRequest(
 ): Promise<WorkRequest> {
   const { db, member, now } = context;
   const { photos, ...fields } = context.body;
-  const { id, jobId, neededBy, deviceTime } = fields;
+  const { id, jobId, neededBy } = fields;
+  const deviceTime = clampToNow(fields.deviceTime, now);
   const { timezone } = await getJobInScope(db, member, jobId);
-  requireNeededByNotPast(neededBy, deviceTime < now ? deviceTime : now, timezone);
+  requireNeededByNotPast(neededBy, deviceTime, timezone);
 
   await attachFiles(context, { type: "request", id }, photos);
   await db
@@ -43,11 +45,12 @@ export async function submitRequest(
 export async function changeRequestStatus(
   context: HandlerContext<typeof requestRoutes.changeRequestStatus>
 ): Promise<WorkRequest> {
-  const { db, member, params, body } = context;
+  const { db, member, params, body, now } = context;
   const storedRequest = await lockRequest(context, params.id);
   // Two people made the same change. It is refused only if a reason would be lost.
   if (storedRequest.status === body.status && body.reason === null) return storedRequest;
-  const request = advanceRequest(storedRequest, buildHistoryEntry(body, member));
+  const deviceTime = clampToNow(body.deviceTime, now);
+  const request = advanceRequest(storedRequest, buildHistoryEntry({ ...body, deviceTime }, member));
   if (!request) {
     throw new HttpError(
       409,

@@ -9,6 +9,7 @@ import {
   isSignatureMissing,
   isSurveyOpen
 } from "@crewpost/core/surveys/surveyRules";
+import { clampToNow } from "@crewpost/core/time/clampToNow";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { storeSignature } from "../../shared/signatures/signatureStorage";
 import { getResponse } from "./responseQueries";
@@ -49,7 +50,7 @@ export async function submitResponse(
     .where(matchesRespondentJobs(member))
     .where(matchesSurveyAudience(member))
     .executeTakeFirstOrThrow(() => createNotFoundError("survey", input.surveyId));
-  const submittedAt = deviceTime < now ? deviceTime : now;
+  const submittedAt = clampToNow(deviceTime, now);
   if (!isSurveyOpen(survey, submittedAt, member.organisation.timezone))
     throw new HttpError(409, "survey_closed", `survey ${input.surveyId} had closed by ${submittedAt}`);
 

@@ -4,7 +4,7 @@ import { customerVisibleStatuses } from "@crewpost/core/tickets/permissions";
 import type { ticketRoutes } from "@crewpost/core/tickets/routes";
 import type { WorkTicket } from "@crewpost/core/tickets/schemas";
 import { type SelectQueryBuilder, sql } from "kysely";
-import { getJobInScope, matchesJobScope } from "../../shared/authorization/scope";
+import { getJobInScope, matchesCustomerScope, matchesJobScope } from "../../shared/authorization/scope";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { DB } from "../../shared/database/schema.generated";
 import type { HandlerContext, MemberContext } from "../../shared/http/bindRoute";
@@ -27,7 +27,8 @@ function selectTickets({
       selectSignature("tickets.signatureId").as("signature")
     ])
     .$narrowType<Pick<WorkTicket, "tasks" | "lines">>()
-    .where(matchesJobScope(member, "tickets"));
+    .where(matchesJobScope(member, "tickets"))
+    .where(matchesCustomerScope(member, sql.ref("tickets.customerAccountId")));
   return member.role === "customer"
     ? tickets.where("tickets.status", "in", customerVisibleStatuses)
     : tickets;

@@ -11,6 +11,7 @@ import {
   type TicketErrorCode
 } from "@crewpost/core/tickets/ticketChanges";
 import { calculateTicketTotal } from "@crewpost/core/tickets/totals";
+import { clampToNow } from "@crewpost/core/time/clampToNow";
 import { sql } from "kysely";
 import { getJobInScope } from "../../shared/authorization/scope";
 import { attachFiles } from "../../shared/files/fileOwners";
@@ -95,8 +96,9 @@ export async function editTicket(
   if (!canApplyChanges(member, storedTicket, changes)) throw createMissingGrantError(context);
   rejectStatus(storedTicket, getEditErrorCode(storedTicket));
 
-  const ticket = applyTicketChanges(storedTicket, changes, deviceTime);
+  const ticket = applyTicketChanges(storedTicket, changes, clampToNow(deviceTime, context.now));
   const { id, jobId, title, notes, billable, total, status, completedAt } = ticket;
+  const isNewlyCompleted = status === "completed" && storedTicket.status !== status;
   requireItemLimits(ticket);
   await attachFiles(context, { type: "ticket", id }, changes.addedPhotos ?? []);
   await db
@@ -107,9 +109,12 @@ export async function editTicket(
       tasks: serializeItems(ticket.tasks),
       lines: serializeItems(ticket.lines)
     })
+    .$if(isNewlyCompleted, (update) =>
+      update.set({ customerAccountId: sql`(select customer_account_id from jobs where id = ${jobId})` })
+    )
     .where("id", "=", id)
     .execute();
-  if (status === "completed" && storedTicket.status !== status) await notifyTicketCompleted(context, ticket);
+  if (isNewlyCompleted) await notifyTicketCompleted(context, ticket);
   context.publishChange(ticketTopic, { jobId });
   return ticket;
 }

@@ -1,7 +1,7 @@
 // A record outside the caller's scope is 404, because the app hides a whole feature on 403.
 import { type AccessRule, describeAccessRule, hasAccess } from "@crewpost/core/api/access";
 import { createNotFoundError, HttpError } from "@crewpost/core/api/errors";
-import { type RawBuilder, type Selectable, sql } from "kysely";
+import { type Expression, type RawBuilder, type Selectable, sql } from "kysely";
 import type { Db } from "../database/database";
 import { isAnyOf } from "../database/expressions";
 import type { Jobs, Memberships } from "../database/schema.generated";
@@ -28,6 +28,14 @@ export function matchesJobScope(member: Member, table: string, jobIdColumn = "jo
   return member.jobIds
     ? sql`(${isInOrganisation} and ${isAnyOf(`${table}.${jobIdColumn}`, member.jobIds)})`
     : isInOrganisation;
+}
+
+/** A `where` condition. A job can pass to another customer, so a customer reads only the records of their account. */
+export function matchesCustomerScope(
+  member: Member,
+  recordAccountId: Expression<unknown>
+): RawBuilder<boolean> {
+  return member.customerAccountId ? sql`${recordAccountId} = ${member.customerAccountId}` : sql`true`;
 }
 
 /** A `where` condition: rows of `table` that belong to the member or to someone assigned to a job in their scope. */
