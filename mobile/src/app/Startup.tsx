@@ -10,6 +10,7 @@ import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { Linking, Platform } from "react-native";
 import { type AppServices, useServices } from "../shared/services";
 import SplashScreen from "./SplashScreen";
+import { subscribeToOtherTabs } from "./subscribeToOtherTabs";
 
 const fonts = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...MaterialIcons.font };
 
@@ -39,6 +40,7 @@ export default function Startup({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     restoreState();
     const linkSubscription = Linking.addEventListener("url", ({ url }) => receiveUrl(services, url));
+    const unsubscribeFromOtherTabs = subscribeToOtherTabs(services);
     const stopMonitoring = services.connection.startMonitoring({
       onResume: services.synchronizeData,
       probeApi: () =>
@@ -46,6 +48,7 @@ export default function Startup({ children }: PropsWithChildren): ReactNode {
     });
     return () => {
       linkSubscription.remove();
+      unsubscribeFromOtherTabs();
       stopMonitoring();
     };
   }, [services, restoreState]);

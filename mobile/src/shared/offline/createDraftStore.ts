@@ -23,7 +23,8 @@ interface DraftState {
 
 export interface DraftStore {
   store: StoreApi<DraftState>;
-  restoreDrafts(): Promise<void>;
+  /** Replaces the drafts under `keyPrefix`, by default all, with what is stored. */
+  restoreDrafts(keyPrefix?: string): Promise<void>;
   /** Changes the state at once; null deletes. It resolves after the disk write, whose failure shows in `failedKeys`. */
   setDraft(key: string, draft: StoredDraft | null): Promise<void>;
   retryFailedSaves(): Promise<unknown>;
@@ -53,9 +54,12 @@ export function createDraftStore(storage: KeyValueStorage): DraftStore {
 
   return {
     store,
-    async restoreDrafts() {
-      const drafts: Record<string, StoredDraft> = {};
-      for (const { key, value } of await readEntries(storage, draftKeyPrefix)) {
+    async restoreDrafts(keyPrefix = draftKeyPrefix) {
+      const storedEntries = await readEntries(storage, keyPrefix);
+      const drafts = Object.fromEntries(
+        Object.entries(store.getState().drafts).filter(([key]) => !key.startsWith(keyPrefix))
+      );
+      for (const { key, value } of storedEntries) {
         const { data: draft } = storedDraftSchema.safeParse(value);
         if (draft) drafts[key] = draft;
       }

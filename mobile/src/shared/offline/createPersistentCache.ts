@@ -7,7 +7,7 @@ import {
   type QueryDescriptor,
   routesById
 } from "../api/queryKeys";
-import { type KeyValueStorage, readEntries } from "../storage/keyValueStorage";
+import { type KeyValueStorage, listStorageKeys, readEntries } from "../storage/keyValueStorage";
 
 const cacheKeyPrefix = "crewpost.cache.";
 
@@ -41,6 +41,7 @@ export function createPersistentCache(
   /** In order of last write, oldest first. */
   const index = new Map<string, { size: number; isPinned: boolean }>();
   let pendingOperations = Promise.resolve();
+  let isRestoringEntry = false;
 
   /** A failed cache write costs only a refetch, so it is not reported. */
   function scheduleOperation(operation: () => Promise<unknown>): Promise<void> {
@@ -88,7 +89,7 @@ export function createPersistentCache(
     const descriptor = getQueryDescriptor(queryKey);
     const policy = descriptor && routesById.get(descriptor.routeId)?.offlineCache;
     const userId = getUserId();
-    if (!policy || !userId) return;
+    if (!policy || !userId || isRestoringEntry) return;
     const key = cacheKeyPrefix + queryHash;
     if (hasStatus(state.error, 403, 404)) void scheduleOperation(() => removeEntry(key));
     if (state.error) return;
@@ -121,14 +122,22 @@ export function createPersistentCache(
           continue;
         }
         index.set(key, { size: key.length + size, isPinned: route?.offlineCache === "pinned" });
+        // The query cache notifies synchronously, and would have the entry written back unchanged.
+        isRestoringEntry = true;
         queryClient.setQueryData([descriptor], convertToQueryData(descriptor.mode, parsed.data), {
-          updatedAt: updatedAtMs
+          // A time in the future, after the clock was set back, would make the entry pass for a fresh response.
+          updatedAt: Math.min(updatedAtMs ?? 0, Date.now())
         });
+        isRestoringEntry = false;
       }
       await queryClient.invalidateQueries({ refetchType: "none" });
     },
     waitForWrites: () => pendingOperations,
     evictEntries: () => scheduleOperation(() => shrinkCache(0)),
-    clearEntries: () => scheduleOperation(() => Promise.all([...index.keys()].map(removeEntry)))
+    // The index lacks the entries that another browser tab has stored.
+    clearEntries: () =>
+      scheduleOperation(async () =>
+        Promise.all((await listStorageKeys(storage, cacheKeyPrefix)).map(removeEntry))
+      )
   };
 }

@@ -41,6 +41,7 @@ interface Sender {
 
 export interface WriteQueue {
   store: StoreApi<QueueState>;
+  /** Replaces the state with what is stored: at start, and when another browser tab has changed it. */
   restoreWrites(): Promise<void>;
   /** Resolves once the write is on disk, or rejects with a `StorageError`. Its id is `body.id`, or else `params.id`. */
   enqueueWrite<R extends Route, Metadata>(
@@ -141,6 +142,8 @@ export function createWriteQueue({
       );
     } catch (error) {
       if (!isRefusal(error)) throw error;
+      // Storing the refusal would restore a write that was discarded meanwhile, or sent by another browser tab.
+      if (!findWrite(write.id)) return;
       // An upload can be discarded with its record while it is being sent.
       if (!findWrite(write.id)) return;
       if (!definition.settledErrorCodes?.includes(error.code)) {

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from "../storage/keyValueStorage";
 import { secureStorage } from "../storage/secureStorage";
 import { generateId } from "../utils/generateId";
 
-const credentialsKey = "crewpost.credentials";
+export const credentialsKey = "crewpost.credentials";
 const organisationKey = "crewpost.orgId";
 
 interface Credentials {
@@ -56,6 +56,8 @@ export function createSession(storage: KeyValueStorage, clearUserData: () => Pro
     store,
     endSession,
     async restoreSession() {
+      // The iOS keychain outlives the app, so a new installation would be signed in as the previous user.
+      if ((await storage.getAllKeys()).length === 0) return secureStorage.removeItem(credentialsKey);
       const [credentialsJson, orgId] = await Promise.all([
         secureStorage.getItem(credentialsKey),
         storage.getItem(organisationKey)

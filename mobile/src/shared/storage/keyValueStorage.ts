@@ -6,12 +6,16 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
+export async function listStorageKeys(storage: KeyValueStorage, keyPrefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+}
+
 /** Reads and parses every value under `keyPrefix`. An unreadable value is undefined and does not affect the others. */
 export async function readEntries(
   storage: KeyValueStorage,
   keyPrefix: string
 ): Promise<{ key: string; value: unknown; size: number }[]> {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  const keys = await listStorageKeys(storage, keyPrefix);
   return Promise.all(
     keys.map(async (key) => {
       try {
