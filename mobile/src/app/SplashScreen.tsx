@@ -13,7 +13,14 @@ export default function SplashScreen({ error, onRetry }: SplashScreenProps): Rea
   return (
     <View className="flex-1 items-center justify-center gap-4 bg-page p-4">
       <Logo size={96} />
-      {error ? <ErrorState error={error} onRetry={onRetry} /> : <Spinner />}
+      {error ? (
+        <ErrorState error={error} onRetry={onRetry} />
+      ) : (
+        // Outside the layout flow, so that the logo stays where the native splash screen drew it.
+        <View className="absolute top-1/2 mt-12">
+          <Spinner />
+        </View>
+      )}
     </View>
   );
 }

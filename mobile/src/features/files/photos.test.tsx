@@ -9,6 +9,7 @@ import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { renderOnToday } from "../../../test/renderOnToday";
 import PhotoField from "../../shared/files/PhotoField";
+import PhotoStrip from "../../shared/files/PhotoStrip";
 import { defineDraft, useDraft } from "../../shared/offline/useDraft";
 import { useEnqueueWrite } from "../../shared/offline/useQueue";
 import Button from "../../shared/ui/Button";
@@ -115,6 +116,7 @@ test("a refused photo is dropped on the Unsent screen, and its record is sent wi
   await screen.findByText("This picture is damaged or in a format that can't be read.");
   expect(listBodies(server, requestRoutes.createRequest)).toEqual([]);
   await pressButton("Send without this photo");
+  await screen.findByText(/If it was already signed, it has to be signed again\./);
   await pressButton("Remove photo and send");
   await waitFor(() =>
     expect(listBodies(server, requestRoutes.createRequest)).toMatchObject([
@@ -141,8 +143,19 @@ test("a field takes 10 of 12 chosen photos, and has room again once one is remov
   fireEvent.press(screen.getByLabelText("Photo 10 of 10"));
   fireEvent.press(screen.getByLabelText("Remove photo"));
   await pressButton("Remove");
-  expect(screen.getByText(/^9 of 10\./)).toBeOnTheScreen();
+  expect(await screen.findByText(/^9 of 10\./)).toBeOnTheScreen();
   expect(screen.getByText("Take photo")).toBeOnTheScreen();
+});
+
+test("removing a photo closes the viewer, so that iOS can present a dialog about the removal", async () => {
+  const photoId = randomUUID();
+  const onRemove = jest.fn();
+  await renderOnToday(() => <PhotoStrip photoIds={[photoId]} onRemove={onRemove} />);
+  fireEvent.press(await screen.findByLabelText("Photo 1 of 1"));
+  fireEvent.press(screen.getByLabelText("Remove photo"));
+  await pressButton("Remove");
+  expect(screen.queryByLabelText("Remove photo")).toBeNull();
+  await waitFor(() => expect(onRemove).toHaveBeenCalledWith(photoId));
 });
 
 test("a photo taken while the system killed the app joins the draft's photos after the restart", async () => {

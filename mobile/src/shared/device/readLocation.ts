@@ -1,4 +1,5 @@
 import type { LocationReading } from "@crewpost/core/location/geofence";
+import { waitForDelay } from "../utils/waitForDelay";
 
 export const locationTimeoutMs = 10_000;
 const maxFixAgeMs = 30_000;
@@ -26,10 +27,6 @@ interface ReadOptions {
   requestsPermission: boolean;
   /** A fix may be stamped with satellite time, which differs from a wrong phone clock by this much. */
   clockOffsetSeconds: number;
-}
-
-function waitForDelay(delayMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
 async function readFreshFix(

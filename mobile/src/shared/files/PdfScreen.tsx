@@ -1,6 +1,6 @@
 import type { RouteInput, UntypedRouteInput } from "@crewpost/core/api/route";
 import { useQuery } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useReducer } from "react";
 import { Platform, View } from "react-native";
 import type { DownloadedFile } from "../api/createApiClient";
 import { useAction } from "../api/useApiWrite";
@@ -37,7 +37,7 @@ export default function PdfScreen<R extends FileRoute>({
   const t = useTranslate();
   const { apiClient, fileStores } = useServices();
   const { orgId } = useMembership();
-  const [isUnreadable, setIsUnreadable] = useState(false);
+  const [isUnreadable, markUnreadable] = useReducer(() => true, false);
   const { data, error, refetch } = useQuery<DownloadedFile>({
     queryKey: ["pdf", orgId, route.path, input],
     gcTime: 0,
@@ -80,7 +80,7 @@ export default function PdfScreen<R extends FileRoute>({
             ) : (
               <View className="flex-1 overflow-hidden rounded-tile border border-hairline bg-hairline">
                 <ErrorBoundary>
-                  <PdfView content={content} onError={() => setIsUnreadable(true)} />
+                  <PdfView content={content} onError={markUnreadable} />
                 </ErrorBoundary>
               </View>
             )

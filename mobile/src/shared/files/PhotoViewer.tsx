@@ -7,6 +7,7 @@ import { useTranslate } from "../i18n/translation";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import Text from "../ui/Text";
+import { waitForModalDismissal } from "../ui/waitForModalDismissal";
 import StoredImage from "./StoredImage";
 import ZoomView from "./ZoomView";
 
@@ -26,6 +27,13 @@ export default function PhotoViewer({ photoIds, photoId, onSelect, onRemove }: P
   const index = photoIds.indexOf(photoId);
   const title = t("files.photoPosition", { position: index + 1, total: photoIds.length });
   const selectNeighbour = (offset: number): void => onSelect(photoIds[index + offset] ?? photoId);
+
+  async function removePhoto(): Promise<void> {
+    // `onRemove` may open the app's dialog.
+    onSelect(null);
+    await waitForModalDismissal();
+    onRemove?.(photoId);
+  }
 
   return (
     <Modal
@@ -72,7 +80,7 @@ export default function PhotoViewer({ photoIds, photoId, onSelect, onRemove }: P
                   className="flex-1"
                   variant="danger"
                   label={t("common.remove")}
-                  onPress={() => onRemove?.(photoId)}
+                  onPress={removePhoto}
                 />
               </>
             ) : (

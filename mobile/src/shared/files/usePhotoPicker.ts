@@ -10,6 +10,7 @@ import { translateText } from "../i18n/translation";
 import { useServices } from "../services";
 import { confirmAction } from "../ui/confirmAction";
 import { showNotificationToast } from "../ui/toasts";
+import { waitForModalDismissal } from "../ui/waitForModalDismissal";
 import { useLatestRef } from "../utils/useLatestRef";
 import { useCameraRecovery } from "./cameraRecovery";
 import { importPhoto } from "./importPhoto";
@@ -49,7 +50,9 @@ export function usePhotoPicker({ recoveryKey, remainingCount, onPicked }: PhotoP
       confirmLabel: translateText("files.choosePhotos"),
       isDestructive: false
     });
-    return isGalleryAccepted ? openGallery(remainingCount) : null;
+    if (!isGalleryAccepted) return null;
+    await waitForModalDismissal();
+    return openGallery(remainingCount);
   }
 
   const pickPhotos = useAction(async (source: "camera" | "gallery") => {

@@ -43,14 +43,19 @@ export default function ScreenFrame({
   // On web a covered screen would otherwise stay in the keyboard's tab order.
   const isHidden = !useIsFocused() && Platform.OS === "web";
   const columnClass = getColumnClass(isWide);
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, display: isHidden ? "none" : "flex" }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={{ flex: 1, display: isHidden ? "none" : "flex" }}
+    >
       <View
         className="flex-1 bg-page"
         style={{
           paddingTop: insets.top + 8,
-          paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+          paddingBottom: bottomInset,
           paddingLeft: insets.left,
           paddingRight: insets.right
         }}

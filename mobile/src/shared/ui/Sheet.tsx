@@ -5,8 +5,8 @@ import {
   BottomSheetModal
 } from "@gorhom/bottom-sheet";
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
-import { BackHandler, Keyboard, Platform, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BackHandler, Keyboard, KeyboardAvoidingView, Platform, View } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslate } from "../i18n/translation";
 import IconButton from "./IconButton";
 import Text from "./Text";
@@ -44,6 +44,8 @@ export default function Sheet({ title, isTall, onClose, children }: SheetProps):
   const t = useTranslate();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const heightPercent = isTall ? 90 : 55;
+  const sheetTop = insets.top + (useSafeAreaFrame().height - insets.top) * (1 - heightPercent / 100);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -62,7 +64,7 @@ export default function Sheet({ title, isTall, onClose, children }: SheetProps):
   return (
     <BottomSheetModal
       ref={modalRef}
-      snapPoints={[isTall ? "90%" : "55%"]}
+      snapPoints={[`${heightPercent}%`]}
       enableDynamicSizing={false}
       topInset={insets.top}
       onDismiss={onClose}
@@ -73,21 +75,27 @@ export default function Sheet({ title, isTall, onClose, children }: SheetProps):
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        className="w-full max-w-content flex-1 gap-3 self-center px-4 pt-4"
-        style={{ paddingBottom: insets.bottom + 12 }}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={sheetTop - insets.bottom}
+        style={{ flex: 1 }}
       >
-        <View className="flex-row items-center gap-3">
-          <Text variant="subheading" className="flex-1">
-            {title}
-          </Text>
-          <IconButton icon="close" tone="neutral" label={t("common.close")} onPress={onClose} />
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="w-full max-w-content flex-1 gap-3 self-center px-4 pt-4"
+          style={{ paddingBottom: insets.bottom + 12 }}
+        >
+          <View className="flex-row items-center gap-3">
+            <Text variant="subheading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" tone="neutral" label={t("common.close")} onPress={onClose} />
+          </View>
+          {children}
         </View>
-        {children}
-      </View>
+      </KeyboardAvoidingView>
     </BottomSheetModal>
   );
 }

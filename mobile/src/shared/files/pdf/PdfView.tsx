@@ -9,20 +9,22 @@ const PdfPages = lazy(() => import("./PdfPages"));
 /** Android's WebView and mobile browsers cannot show a PDF in a page, so pdf.js draws it. */
 export default function PdfView({ content, onError }: PdfViewProps): ReactNode {
   const t = useTranslate();
-  // The props of a DOM component are sent to its WebView as JSON.
-  const base64 = useMemo(() => fromByteArray(content), [content]);
-  return (
-    <Suspense fallback={<Spinner />}>
-      <PdfPages
-        base64={base64}
-        labels={{
-          document: t("files.pdf.document"),
-          zoomIn: t("files.pdf.zoomIn"),
-          zoomOut: t("files.pdf.zoomOut")
-        }}
-        onError={async () => onError()}
-        dom={{ useExpoDOMWebView: false }}
-      />
-    </Suspense>
+  // Every render of a DOM component sends its props, and so the whole document, to its WebView as JSON.
+  return useMemo(
+    () => (
+      <Suspense fallback={<Spinner />}>
+        <PdfPages
+          base64={fromByteArray(content)}
+          labels={{
+            document: t("files.pdf.document"),
+            zoomIn: t("files.pdf.zoomIn"),
+            zoomOut: t("files.pdf.zoomOut")
+          }}
+          onError={async () => onError()}
+          dom={{ useExpoDOMWebView: false }}
+        />
+      </Suspense>
+    ),
+    [content, onError, t]
   );
 }

@@ -1,5 +1,5 @@
 export interface PdfViewProps {
   content: Uint8Array;
-  /** The document is damaged or needs a password. */
+  /** The document is damaged or needs a password. Must be stable. */
   onError(): void;
 }
