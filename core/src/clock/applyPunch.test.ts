@@ -1,8 +1,9 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { applyPunch, matchShift } from "./applyPunch";
+import { applyPunch } from "./applyPunch";
 import { correctDeviceTime } from "./clockOffset";
 import { getClockState, getMissingOutDeadline, selectClockInJob } from "./clockState";
+import { matchShift } from "./matchShift";
 import { listAcceptedEntries } from "./timeEntries";
 
 const jobs = [

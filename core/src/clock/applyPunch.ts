@@ -1,13 +1,8 @@
 import { evaluateGeofence, type Geofence } from "../location/geofence";
-import {
-  findCurrentShift,
-  findShiftBlock,
-  isWithinShiftScope,
-  type ShiftInterval
-} from "../schedule/shiftMatching";
+import { isWithinShiftScope, type ShiftInterval } from "../schedule/shiftMatching";
 import { clampToNow } from "../time/clampToNow";
-import { getElapsedMs, minuteMs } from "../time/durations";
 import { hasClockSkew } from "./clockOffset";
+import { matchShift } from "./matchShift";
 import { hasPunchChanged, reconcilePunches, type TimelinePunch } from "./reconcilePunches";
 import type { Punch, PunchFlag, PunchInput, StoredPunchErrorCode } from "./schemas";
 import { buildTimeEntries, listAcceptedEntries, listEntryPunches } from "./timeEntries";
@@ -30,24 +25,6 @@ export interface PunchResult<P extends TimelinePunch = TimelinePunch> {
   punch: Punch;
   /** The stored punches whose status, entry, shift or flags changed as a consequence. */
   changedPunches: P[];
-}
-
-/** Finds the shift that an `in` belongs to, and whether the `in` is late if it is that shift's first. */
-export function matchShift(
-  { jobId, at }: Pick<Punch, "jobId" | "at">,
-  shifts: readonly ShiftInterval[],
-  lateThresholdMinutes: number
-): { shiftId: string | null; isLate: boolean } {
-  const shiftId =
-    findCurrentShift(
-      shifts.filter((shift) => shift.jobId === jobId),
-      at
-    )?.id ?? null;
-  const block = findShiftBlock(shifts, shiftId);
-  return {
-    shiftId,
-    isLate: block !== undefined && getElapsedMs(block.start, at) > lateThresholdMinutes * minuteMs
-  };
 }
 
 /** `closedInPunch` is the open `in` that `input` names; the `out` takes its job and cannot precede it. */

@@ -1,4 +1,5 @@
 import { compareInstants } from "../time/durations";
+import { groupBy } from "../values/groupBy";
 import type { Punch } from "./schemas";
 
 type OrderedPunch = Pick<Punch, "type" | "at" | "jobId">;
@@ -9,13 +10,8 @@ export interface TimeEntry<P = Punch> {
 }
 
 function groupByInstant<P extends OrderedPunch>(punches: readonly P[]): P[][] {
-  const groups: P[][] = [];
-  for (const punch of [...punches].sort((left, right) => compareInstants(left.at, right.at))) {
-    const group = groups.at(-1);
-    if (group?.[0]?.at === punch.at) group.push(punch);
-    else groups.push([punch]);
-  }
-  return groups;
+  const sortedPunches = [...punches].sort((left, right) => compareInstants(left.at, right.at));
+  return [...groupBy(sortedPunches, ({ at }) => at).values()];
 }
 
 function findOutPunch<P extends OrderedPunch>(punches: readonly P[], inPunch: P): P | undefined {

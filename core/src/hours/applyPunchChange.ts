@@ -1,5 +1,5 @@
 import { HttpError } from "../api/errors";
-import { matchShift } from "../clock/applyPunch";
+import { rematchPunch } from "../clock/matchShift";
 import { hasPunchChanged, reconcilePunches } from "../clock/reconcilePunches";
 import type { Punch } from "../clock/schemas";
 import { buildTimeEntries, listAcceptedEntries, listEntryPunches } from "../clock/timeEntries";
@@ -35,9 +35,7 @@ function rematchShifts(
     const isAffected =
       editedIns.some((edit) => edit.punch.id === punch.id) || shiftIds.some((id) => id === punch.shiftId);
     if (!isAffected || punch.type !== "in" || punch.status !== "accepted") return punch;
-    const { shiftId, isLate } = matchShift(punch, shifts, lateThresholdMinutes);
-    const flags = punch.flags.filter((flag) => flag !== "late");
-    return { ...punch, shiftId, flags: isLate ? [...flags, "late"] : flags };
+    return rematchPunch(punch, shifts, lateThresholdMinutes);
   });
 }
 

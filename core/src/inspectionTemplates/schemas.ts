@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { areDistinct } from "../values/areDistinct";
 import { createTextSchema, dateSchema, idSchema, instantSchema, nameSchema } from "../values/fields";
 
 export const maxTemplateItemCount = 500;
@@ -17,7 +18,7 @@ export const templateFieldsSchema = z.object({
     .array(templateItemSchema)
     .min(1)
     .max(maxTemplateItemCount)
-    .refine((items) => new Set(items.map(({ id }) => id)).size === items.length, "duplicate_item"),
+    .refine((items) => areDistinct(items.map(({ id }) => id)), "duplicate_item"),
   /** Empty means all jobs. If omitted, a new template is for all jobs and an existing one keeps its jobs. */
   jobIds: z.array(idSchema).max(5000).optional()
 });

@@ -1,5 +1,6 @@
 import { addDays, createUtcDayjs } from "../time/dates";
 import { getLocalDate } from "../time/zones";
+import { groupBy } from "../values/groupBy";
 import type { InspectionFrequency, InspectionSchedule } from "./schemas";
 
 const intervals: Record<InspectionFrequency, [number, "week" | "month"]> = {
@@ -19,8 +20,7 @@ export function isTemplateForJob({ jobIds }: { jobIds: readonly string[] }, jobI
 export function groupByArea<Item extends { area: string }>(
   items: readonly Item[]
 ): { area: string; items: Item[] }[] {
-  const itemsByArea = new Map<string, Item[]>(items.map(({ area }) => [area, []]));
-  for (const item of items) itemsByArea.get(item.area)?.push(item);
+  const itemsByArea = groupBy(items, ({ area }) => area);
   return [...itemsByArea].map(([area, areaItems]) => ({ area, items: areaItems }));
 }
 

@@ -4,6 +4,7 @@ import { pageQuerySchema } from "../api/list";
 import { maxTemplateItemCount } from "../inspectionTemplates/schemas";
 import { locationReadingSchema } from "../location/geofence";
 import { signatureSchema } from "../signatures/schemas";
+import { areDistinct } from "../values/areDistinct";
 import {
   createOptionalSchema,
   createTextSchema,
@@ -25,10 +26,6 @@ const itemScoreSchema = z.object({
   photo: createOptionalSchema(idSchema)
 });
 export type ItemScore = z.output<typeof itemScoreSchema>;
-
-function areDistinct(ids: readonly string[]): boolean {
-  return new Set(ids).size === ids.length;
-}
 
 export const inspectionInputSchema = locationReadingSchema.safeExtend({
   id: idSchema,

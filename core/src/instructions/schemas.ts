@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { photoIdsSchema } from "../files/schemas";
+import { areDistinct } from "../values/areDistinct";
 import {
   createOptionalSchema,
   createTextSchema,
@@ -34,7 +35,7 @@ export const instructionFieldsSchema = z.object({
   sections: z
     .array(sectionFieldsSchema)
     .max(maxSectionCount)
-    .refine((sections) => new Set(sections.map(({ id }) => id)).size === sections.length, "invalid_input"),
+    .refine((sections) => areDistinct(sections.map(({ id }) => id)), "invalid_input"),
   changeNote: createOptionalSchema(createTextSchema(300))
 });
 

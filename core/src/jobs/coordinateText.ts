@@ -6,7 +6,7 @@ import { stripFormatCharacters } from "../values/fields";
 const decimal = String.raw`(-?\d+(?:\.\d+)?)`;
 const decimalPair = String.raw`${decimal},[+ ]?${decimal}`;
 
-/** In order of preference: a link's marked place comes before the centre of its viewport. */
+/** In order of preference: a link's marker comes before the centre of its viewport. */
 const linkPatterns = [
   String.raw`.*!3d${decimal}!4d${decimal}`,
   String.raw`[?&]mlat=${decimal}&mlon=${decimal}`,
@@ -65,7 +65,7 @@ function parsePair(text: string): Coordinates | null {
   const parts = groups ? [groups.lat, groups.lng] : pair.split(/[,;]/.test(pair) ? /[,;]/ : " ");
   const lat = parseAngle(parts[0] ?? "", groups?.latSide);
   const lng = parseAngle(parts[1] ?? "", groups?.lngSide);
-  // Two bare integers are more likely one number with a decimal comma than a place.
+  // Two bare integers are more likely one number with a decimal comma than a coordinate pair.
   const isValid = parts.length === 2 && !Number.isNaN(lat + lng) && !/^-?\d+,\d+$/.test(pair);
   return isValid ? { lat, lng } : null;
 }

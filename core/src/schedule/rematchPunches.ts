@@ -1,4 +1,4 @@
-import { matchShift } from "../clock/applyPunch";
+import { rematchPunch } from "../clock/matchShift";
 import { hasPunchChanged, reconcilePunches, type TimelinePunch } from "../clock/reconcilePunches";
 import { listAcceptedEntries, listEntryPunches } from "../clock/timeEntries";
 import { mergeTouchingShifts, type ShiftInterval } from "./shiftMatching";
@@ -32,10 +32,8 @@ export function rematchPunches<P extends TimelinePunch>(input: RematchInput<P>):
   const affectedShiftIds = listAffectedShiftIds(input);
   const matchedPunches = punches.map((punch): P => {
     if (punch.type === "out") return punch;
-    const { shiftId, isLate } = matchShift(punch, shifts, lateThresholdMinutes);
-    if (!affectedShiftIds.includes(shiftId) && !affectedShiftIds.includes(punch.shiftId)) return punch;
-    const flags = punch.flags.filter((flag) => flag !== "late");
-    return { ...punch, shiftId, flags: isLate ? [...flags, "late"] : flags };
+    const result = rematchPunch(punch, shifts, lateThresholdMinutes);
+    return [punch, result].some(({ shiftId }) => affectedShiftIds.includes(shiftId)) ? result : punch;
   });
   const linkedPunches = reconcilePunches(listEntryPunches(listAcceptedEntries(matchedPunches)), shifts);
   const resultsById = new Map([...matchedPunches, ...linkedPunches].map((punch) => [punch.id, punch]));

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { areDistinct } from "../values/areDistinct";
 import { createTextSchema, idSchema } from "../values/fields";
 
 export const maxQuestionCount = 50;
@@ -25,7 +26,7 @@ export const questionInputSchema = questionFieldsSchema
     path: ["choices"],
     error: "too_few_choices"
   })
-  .refine(({ choices }) => new Set(choices).size === choices.length, {
+  .refine(({ choices }) => areDistinct(choices), {
     path: ["choices"],
     error: "duplicate_choice"
   });
@@ -33,24 +34,3 @@ export type QuestionInput = z.output<typeof questionInputSchema>;
 
 export const questionSchema = questionFieldsSchema.extend({ id: idSchema });
 export type Question = z.output<typeof questionSchema>;
-
-function serializeWording({ type, text, choices }: QuestionInput): string {
-  return JSON.stringify([type, text, choices]);
-}
-
-/** A question keeps its id only while its wording is unchanged, so an answer never counts toward another wording. */
-export function assignQuestionIds(
-  inputs: readonly QuestionInput[],
-  previousQuestions: readonly Question[],
-  generateId: () => string
-): Question[] {
-  const assignedIds = new Set<string>();
-  return inputs.map((input) => {
-    const previous = previousQuestions.find(
-      (question) => !assignedIds.has(question.id) && serializeWording(question) === serializeWording(input)
-    );
-    const id = previous?.id ?? generateId();
-    assignedIds.add(id);
-    return { ...input, id };
-  });
-}

@@ -1,7 +1,9 @@
 import { expect, test } from "vitest";
 import { createAnswersSchema } from "./answers";
-import { assignQuestionIds, questionInputSchema } from "./questions";
-import { calculateSharePct, summarizeQuestions } from "./results";
+import { assignQuestionIds } from "./assignQuestionIds";
+import { questionInputSchema } from "./questions";
+import { calculateSharePct } from "./results";
+import { summarizeQuestions } from "./summarizeQuestions";
 import { isSurveyOpen } from "./surveyRules";
 
 const rating = { id: "rating", type: "rating", text: "Lobby?", required: true, choices: [] };

@@ -2,6 +2,7 @@ import { Decimal } from "decimal.js";
 import { z } from "zod";
 import { maxPhotosPerRecord, photoIdsSchema } from "../files/schemas";
 import { signatureSchema } from "../signatures/schemas";
+import { areDistinct } from "../values/areDistinct";
 import { createTextSchema, idSchema, instantSchema, nameSchema } from "../values/fields";
 import { createDecimalSchema } from "../values/numbers";
 
@@ -36,10 +37,7 @@ function createItemListSchema<Item extends z.ZodType<{ id?: string }>>(
   return z
     .array(itemSchema)
     .max(maxCount)
-    .refine(
-      (items) => new Set(items.map(({ id }, index) => id ?? index)).size === items.length,
-      "repeated_id"
-    );
+    .refine((items) => areDistinct(items.flatMap(({ id }) => id ?? [])), "repeated_id");
 }
 
 /** What people enter, and what a signature covers. */

@@ -1,5 +1,5 @@
 // Zone offsets come from Intl, because dayjs's timezone plugin depends on the device's zone near clock changes.
-import { dayMs } from "./durations";
+import { addMilliseconds, dayMs, hourMs } from "./durations";
 
 interface ZoneCache {
   formatter: Intl.DateTimeFormat;
@@ -87,4 +87,12 @@ export function resolveInstant(date: string, localTime: string, timeZone: string
     (candidateMs) => getOffsetMs(wallClockMs - candidateMs, timeZone) === candidateMs
   );
   return new Date(wallClockMs - (offsetMs ?? offsetBeforeMs)).toISOString();
+}
+
+/** The instants that fall on the dates `from` through `to` in any zone, from UTC+14 to UTC-12. */
+export function getWidestInterval({ from, to }: { from: string; to: string }): {
+  start: string;
+  end: string;
+} {
+  return { start: addMilliseconds(from, -14 * hourMs), end: addMilliseconds(to, dayMs + 12 * hourMs) };
 }

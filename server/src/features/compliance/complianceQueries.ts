@@ -4,7 +4,7 @@ import type { Credential, EmployeeCompliance } from "@crewpost/core/compliance/s
 import { getLocalDate } from "@crewpost/core/time/zones";
 import { sql } from "kysely";
 import { matchesPeopleScope } from "../../shared/authorization/scope";
-import { isAnyOf, matchesSearch } from "../../shared/database/expressions";
+import { isAnyOf, matchesPersonSearch } from "../../shared/database/expressions";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { MemberContext } from "../../shared/http/bindRoute";
 
@@ -44,8 +44,7 @@ export async function listCompliance(
     .where(matchesPeopleScope(context.member, "memberships", "id"))
     .where("role", "<>", "customer")
     .where("active", "=", true);
-  if (search)
-    staff = staff.where(matchesSearch(sql`concat_ws(' ', sort_name, lower(employee_number))`, search));
+  if (search) staff = staff.where(matchesPersonSearch(search));
   const page = await fetchPage(staff, pageQuery, [
     sql`coalesce(expiries.expires_on, 'infinity')`,
     "sortName",

@@ -1,6 +1,7 @@
 import { createFieldError, createNotFoundError } from "@crewpost/core/api/errors";
 import { deficiencyTopic } from "@crewpost/core/deficiencies/routes";
 import type { Assignment, Deficiency } from "@crewpost/core/deficiencies/schemas";
+import { groupBy } from "@crewpost/core/values/groupBy";
 import { getEmployeeInScope } from "../../shared/authorization/scope";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
@@ -102,11 +103,10 @@ export async function releaseDeficiencies(context: MemberContext, membershipId: 
     .orderBy("sequence")
     .forNoKeyUpdate()
     .execute();
-  for (const jobId of new Set(deficiencies.map((deficiency) => deficiency.jobId))) {
-    await storeAssignment(
-      context,
-      deficiencies.filter((deficiency) => deficiency.jobId === jobId),
-      { assigneeId: await getDefaultAssigneeId(context, jobId), dueDate: null }
-    );
+  for (const [jobId, jobDeficiencies] of groupBy(deficiencies, (deficiency) => deficiency.jobId)) {
+    await storeAssignment(context, jobDeficiencies, {
+      assigneeId: await getDefaultAssigneeId(context, jobId),
+      dueDate: null
+    });
   }
 }

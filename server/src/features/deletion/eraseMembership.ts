@@ -2,6 +2,7 @@ import { jobTopic } from "@crewpost/core/jobs/routes";
 import { membershipTopic } from "@crewpost/core/memberships/routes";
 import { recordAuditEvents } from "../../shared/audit/recordAuditEvents";
 import type { MemberContext } from "../../shared/http/bindRoute";
+import { isActiveStaff } from "../memberships/membershipAccess";
 import { requireRemainingAdmin } from "../memberships/membershipWrites";
 import { eraseContactDetails } from "./eraseContactDetails";
 
@@ -14,7 +15,7 @@ export async function eraseMembership(context: MemberContext, membershipId: stri
     .executeTakeFirstOrThrow();
   await eraseContactDetails(db, { membershipId, userId }, now);
   if (role === "admin") await requireRemainingAdmin(db, orgId);
-  if (active && role !== "customer") await context.emitEvent("staffRemoved", { membershipId });
+  if (isActiveStaff({ active, role })) await context.emitEvent("staffRemoved", { membershipId });
   await context.emitEvent("membershipErased", { membershipId });
   await recordAuditEvents(context, [{ action: "membership.erased", subjectId: membershipId, details: {} }]);
   context.publishChange(membershipTopic);

@@ -5,7 +5,8 @@ import type { PunchChangeInput } from "@crewpost/core/hours/inputSchemas";
 import type { DateRange } from "@crewpost/core/hours/timeRecords";
 import { addDays } from "@crewpost/core/time/dates";
 import { getLocalDate } from "@crewpost/core/time/zones";
-import { getJobInScope, isJobInScope, matchesJobScope } from "../../shared/authorization/scope";
+import { requireJobsInScope } from "../../shared/authorization/requireJobsInScope";
+import { isJobInScope, matchesJobScope } from "../../shared/authorization/scope";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { incrementPunchVersions } from "./incrementPunchVersions";
@@ -67,10 +68,8 @@ async function storeChange(
 export async function changePunches(context: MemberContext, input: PunchChangeInput): Promise<string> {
   const { db, member, now } = context;
   const { employeeId, operations } = input;
-  const newJobIds = new Set(
-    operations.flatMap((operation) => ("jobId" in operation && operation.jobId) || [])
-  );
-  for (const jobId of newJobIds) await getJobInScope(db, member, jobId);
+  const newJobIds = operations.flatMap((operation) => ("jobId" in operation && operation.jobId) || []);
+  await requireJobsInScope(db, member, newJobIds);
 
   const earliestDate = await findEarliestDate(context, input);
   const range: DateRange = { from: addDays(earliestDate, -2), to: getLocalDate(now, "UTC") };

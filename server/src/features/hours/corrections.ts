@@ -10,8 +10,8 @@ import type { TimeCorrection } from "@crewpost/core/hours/schemas";
 import { canManageTimeOf } from "@crewpost/core/hours/timeRecords";
 import { getElapsedMs, secondMs } from "@crewpost/core/time/durations";
 import { getLocalDate } from "@crewpost/core/time/zones";
-import { sql } from "kysely";
-import { isJobInScope, matchesJobScope } from "../../shared/authorization/scope";
+import { getWorkedJob } from "../../shared/authorization/getWorkedJob";
+import { matchesJobScope } from "../../shared/authorization/scope";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { HandlerContext, MemberContext } from "../../shared/http/bindRoute";
 import { changePunches } from "./changePunches";
@@ -19,22 +19,6 @@ import { selectCorrections } from "./correctionQueries";
 import { incrementPunchVersions } from "./incrementPunchVersions";
 import { notifyEmployee } from "./notifyEmployee";
 import { requireManageableTime } from "./timekeepingScope";
-
-/** A job where the member has had a shift or an accepted punch counts too, since it may have been unassigned since. */
-async function getWorkedJobTimeZone({ db, member }: MemberContext, jobId: string): Promise<string> {
-  const isOwnAtJob = sql`employee_id = ${member.id} and job_id = jobs.id`;
-  const job = await db
-    .selectFrom("jobs")
-    .select("timezone")
-    .where((eb) => eb.and({ id: jobId, orgId: member.orgId }))
-    .where(
-      sql<boolean>`(${isJobInScope(member, jobId)}
-        or exists(select from shifts where ${isOwnAtJob} and status <> 'cancelled')
-        or exists(select from punches where ${isOwnAtJob} and status = 'accepted'))`
-    )
-    .executeTakeFirstOrThrow(() => createNotFoundError("job", jobId));
-  return job.timezone;
-}
 
 /** The entry may have been voided or moved while the request was queued; its supervisor still gets the request. */
 function getOwnInPunch({ db, member }: MemberContext, entryId: string): Promise<Pick<Punch, "at" | "jobId">> {
@@ -52,7 +36,7 @@ export async function createCorrection(
   const { at: start, jobId } = body.entryId
     ? await getOwnInPunch(context, body.entryId)
     : { at: body.inAt as string, jobId: body.jobId };
-  const timeZone = await getWorkedJobTimeZone(context, jobId);
+  const { timezone } = await getWorkedJob(db, member, jobId);
   for (const field of ["inAt", "outAt"] as const) {
     const at = body[field];
     if (at && at > now && exceedsSkewThreshold(getElapsedMs(now, at) / secondMs))
@@ -65,7 +49,7 @@ export async function createCorrection(
       jobId,
       orgId: member.orgId,
       employeeId: member.id,
-      date: getLocalDate(start, timeZone),
+      date: getLocalDate(start, timezone),
       createdAt: now
     })
     .execute();

@@ -1,5 +1,6 @@
+import { randomUUID } from "node:crypto";
 import type { PunchValues, TimeEvent } from "@crewpost/core/hours/timeRecords";
-import { sql } from "kysely";
+import { insertRows } from "../../shared/database/bulkWrites";
 import type { MemberContext } from "../../shared/http/bindRoute";
 
 export type NewTimeEvent = Pick<TimeEvent, "punchId" | "action" | "punchValues"> &
@@ -14,12 +15,15 @@ export async function insertTimeEvents(
   { db, member, now }: MemberContext,
   events: readonly NewTimeEvent[]
 ): Promise<void> {
-  await sql`
-    insert into time_events (
-      org_id, actor_id, created_at, change_id, punch_id, action, reason, punch_values, original_values, approval)
-    select ${member.orgId}, ${member.id}, ${now}, coalesce("changeId", gen_random_uuid()), "punchId", action, reason,
-      "punchValues", "originalValues", approval
-    from json_to_recordset(${JSON.stringify(events)}) as event(
-      "changeId" uuid, "punchId" uuid, action time_action, reason text,
-      "punchValues" jsonb, "originalValues" jsonb, approval jsonb)`.execute(db);
+  const rows = events.map(({ changeId = randomUUID(), reason, originalValues, approval, ...event }) => ({
+    ...event,
+    changeId,
+    reason,
+    originalValues,
+    approval,
+    orgId: member.orgId,
+    actorId: member.id,
+    createdAt: now
+  }));
+  await insertRows(db, "timeEvents", rows);
 }

@@ -1,11 +1,12 @@
 import type { Punch } from "@crewpost/core/clock/schemas";
 import type { DateRange, TimeJob, TimeRecords } from "@crewpost/core/hours/timeRecords";
 import { addDays } from "@crewpost/core/time/dates";
+import { getWidestInterval } from "@crewpost/core/time/zones";
 import { sql } from "kysely";
 import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
 import { selectCorrections } from "./correctionQueries";
-import { type Employee, getWidestInterval } from "./timekeepingScope";
+import type { Employee } from "./timekeepingScope";
 
 type Timeline = Pick<TimeRecords, "punches" | "shifts" | "events" | "shiftReviews">;
 

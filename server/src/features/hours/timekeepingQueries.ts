@@ -5,8 +5,7 @@ import type { TimekeepingSummary, TimesheetListItem, TimesheetRow } from "@crewp
 import { summarizeTimesheets } from "@crewpost/core/hours/summarizeTimesheets";
 import { canManageTimeOf } from "@crewpost/core/hours/timeRecords";
 import { getPayPeriod } from "@crewpost/core/hours/workweeks";
-import { sql } from "kysely";
-import { matchesSearch } from "../../shared/database/expressions";
+import { matchesPersonSearch } from "../../shared/database/expressions";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { HandlerContext } from "../../shared/http/bindRoute";
 import { hasWholeOrganisation, selectEmployees } from "./timekeepingScope";
@@ -22,9 +21,7 @@ export async function listTimesheets(
   const { date, status, exception, search = "", limit } = query;
   const period = getPayPeriod(query, member.organisation);
   const jobIds = await resolveJobIds(context, query.jobId);
-  const employees = selectEmployees(db, member, period, jobIds).where(
-    matchesSearch(sql`concat_ws(' ', sort_name, lower(employee_number))`, search)
-  );
+  const employees = selectEmployees(db, member, period, jobIds).where(matchesPersonSearch(search));
   const matchesFilters = (row: TimesheetRow): boolean =>
     (!date || row.date === date) &&
     (!status || row.status === status) &&

@@ -1,7 +1,6 @@
 import { createNotFoundError, HttpError } from "@crewpost/core/api/errors";
 import { canManageTimeOf, type DateRange, type TimeRecords } from "@crewpost/core/hours/timeRecords";
-import type { Interval } from "@crewpost/core/schedule/shiftTimes";
-import { addMilliseconds, dayMs, hourMs } from "@crewpost/core/time/durations";
+import { getWidestInterval } from "@crewpost/core/time/zones";
 import { type SelectQueryBuilder, sql } from "kysely";
 import type { Member } from "../../shared/authorization/authenticateToken";
 import type { Db } from "../../shared/database/database";
@@ -9,11 +8,6 @@ import { isAnyOf } from "../../shared/database/expressions";
 import type { DB } from "../../shared/database/schema.generated";
 
 export type Employee = TimeRecords["employee"];
-
-/** The instants that fall on the dates of `range` in any zone, from UTC+14 to UTC-12. */
-export function getWidestInterval({ from, to }: DateRange): Interval {
-  return { start: addMilliseconds(from, -14 * hourMs), end: addMilliseconds(to, dayMs + 12 * hourMs) };
-}
 
 /**
  * The member and the people who share one of `jobIds`: by assignment, or by a punch, shift or pending correction

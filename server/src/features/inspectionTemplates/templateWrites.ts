@@ -1,24 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
-import { createNotFoundError } from "@crewpost/core/api/errors";
 import { inspectionTemplateTopic } from "@crewpost/core/inspectionTemplates/routes";
 import type { InspectionTemplate, TemplateFields } from "@crewpost/core/inspectionTemplates/schemas";
-import { matchesJobScope } from "../../shared/authorization/scope";
-import { isAnyOf } from "../../shared/database/expressions";
+import { requireJobsInScope } from "../../shared/authorization/requireJobsInScope";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { getTemplate } from "./templateQueries";
-
-/** An array column has no foreign key to make this check. */
-async function requireJobs({ db, member }: MemberContext, jobIds: readonly string[]): Promise<void> {
-  const jobs = await db
-    .selectFrom("jobs")
-    .select("id")
-    .where(matchesJobScope(member, "jobs", "id"))
-    .where(isAnyOf("id", jobIds))
-    .execute();
-  const knownIds = new Set(jobs.map(({ id }) => id));
-  const unknownId = jobIds.find((id) => !knownIds.has(id));
-  if (unknownId) throw createNotFoundError("job", unknownId);
-}
 
 async function insertVersion(
   context: MemberContext,
@@ -26,7 +11,8 @@ async function insertVersion(
 ): Promise<InspectionTemplate> {
   const { db, member, now } = context;
   const { id, version, name, items, jobIds } = template;
-  await requireJobs(context, jobIds);
+  // An array column has no foreign key to make this check.
+  await requireJobsInScope(db, member, jobIds);
   await db
     .insertInto("inspectionTemplateVersions")
     .values({

@@ -1,27 +1,15 @@
-import { createNotFoundError } from "@crewpost/core/api/errors";
 import type { Page, PageQuery } from "@crewpost/core/api/list";
 import { acknowledgementTopic } from "@crewpost/core/instructions/routes";
 import type { InstructionReader } from "@crewpost/core/instructions/schemas";
 import { shiftScopeMarginHours } from "@crewpost/core/schedule/shiftMatching";
+import { widenInterval } from "@crewpost/core/schedule/shiftTimes";
 import { clampToNow } from "@crewpost/core/time/clampToNow";
-import { addMilliseconds, hourMs } from "@crewpost/core/time/durations";
-import { getJobInScope, includeShiftJobs, isJobInScope } from "../../shared/authorization/scope";
+import { hourMs } from "@crewpost/core/time/durations";
+import { getWorkedJob } from "../../shared/authorization/getWorkedJob";
+import { getJobInScope } from "../../shared/authorization/scope";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { matchesInterval } from "../schedule/shiftColumns";
-
-/** A queued acknowledgement may arrive after the job has left its employee's scope. */
-async function hasWorkedAtJob({ db, member }: MemberContext, jobId: string): Promise<boolean> {
-  for (const table of ["shifts", "punches"] as const) {
-    const rows = db
-      .selectFrom(table)
-      .select("id")
-      .where("employeeId", "=", member.id)
-      .where("jobId", "=", jobId);
-    if (await rows.limit(1).executeTakeFirst()) return true;
-  }
-  return false;
-}
 
 export async function recordAcknowledgement(
   context: MemberContext,
@@ -29,8 +17,7 @@ export async function recordAcknowledgement(
   { version, deviceTime }: { version: number; deviceTime: string }
 ): Promise<void> {
   const { db, member, now } = context;
-  if (!isJobInScope(includeShiftJobs(member), jobId) && !(await hasWorkedAtJob(context, jobId)))
-    throw createNotFoundError("job", jobId);
+  await getWorkedJob(db, member, jobId);
   const acknowledgedAt = clampToNow(deviceTime, now);
   await db
     .insertInto("instructionAcknowledgements")
@@ -52,7 +39,7 @@ export async function listInstructionReaders(
     .selectFrom("shifts")
     .select("employeeId")
     .where("jobId", "=", jobId)
-    .where(matchesInterval({ start: addMilliseconds(now, -marginMs), end: addMilliseconds(now, marginMs) }))
+    .where(matchesInterval(widenInterval({ start: now, end: now }, marginMs)))
     .union(db.selectFrom("membershipJobs").select("membershipId as employeeId").where("jobId", "=", jobId));
   const readers = db
     .selectFrom("memberships")

@@ -3,7 +3,8 @@ import type { JobFields } from "@crewpost/core/jobs/schemas";
 import lookUpTimeZone from "@photostructure/tz-lookup";
 import { getJobInScope, includeShiftJobs } from "../../shared/authorization/scope";
 import type { ServerFeature } from "../../shared/feature";
-import { bindRoute, type MemberContext } from "../../shared/http/bindRoute";
+import { bindRoute } from "../../shared/http/bindRoute";
+import { revalidateMemberSockets } from "../../shared/realtime/revalidateMemberSockets";
 import { findPinSuggestion } from "./findPinSuggestion";
 import { previewArchive, setJobArchived } from "./jobArchive";
 import { getJob, listJobs, listJobSummaries, listOfflineJobs } from "./jobQueries";
@@ -14,19 +15,6 @@ function deriveColumns({ timezone, lat, lng, contacts }: JobFields): {
   contacts: string | undefined;
 } {
   return { timezone: timezone ?? lookUpTimeZone(lat, lng), contacts: contacts && JSON.stringify(contacts) };
-}
-
-/** A customer's scope is their account's jobs, and their sockets hold a copy of it. */
-async function revalidateCustomerSockets(
-  { db, revalidateSockets }: MemberContext,
-  customerAccountIds: string[]
-): Promise<void> {
-  const customers = await db
-    .selectFrom("memberships")
-    .select("userId")
-    .where("customerAccountId", "in", customerAccountIds)
-    .execute();
-  customers.forEach(revalidateSockets);
 }
 
 export const jobsFeature: ServerFeature = {
@@ -52,7 +40,7 @@ export const jobsFeature: ServerFeature = {
         .insertInto("jobs")
         .values({ ...body, orgId: member.orgId, ...deriveColumns(body) })
         .execute();
-      await revalidateCustomerSockets(context, [body.customerAccountId]);
+      await revalidateMemberSockets(context, "customerAccountId", [body.customerAccountId]);
       context.publishChange(jobTopic, { jobId: body.id });
       return getJob(db, member, body.id);
     }),
@@ -66,7 +54,10 @@ export const jobsFeature: ServerFeature = {
         .where("id", "=", id)
         .execute();
       if (customerAccountId !== body.customerAccountId)
-        await revalidateCustomerSockets(context, [customerAccountId, body.customerAccountId]);
+        await revalidateMemberSockets(context, "customerAccountId", [
+          customerAccountId,
+          body.customerAccountId
+        ]);
       context.publishChange(jobTopic, { jobId: id });
       return getJob(db, member, id);
     }),

@@ -6,7 +6,7 @@ type MembershipAccess = Pick<
   "id" | "role" | "grants" | "jobIds" | "customerAccountId" | "active"
 >;
 
-export function isActiveStaff({ active, role }: MembershipAccess): boolean {
+export function isActiveStaff({ active, role }: Pick<Membership, "active" | "role">): boolean {
   return active && role !== "customer";
 }
 

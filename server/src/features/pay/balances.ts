@@ -5,7 +5,7 @@ import type { BenefitBalance, EmployeeBalance } from "@crewpost/core/pay/schemas
 import { type SelectQueryBuilder, sql } from "kysely";
 import { recordAuditEvents } from "../../shared/audit/recordAuditEvents";
 import { insertRows } from "../../shared/database/bulkWrites";
-import { matchesSearch } from "../../shared/database/expressions";
+import { matchesPersonSearch } from "../../shared/database/expressions";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { DB } from "../../shared/database/schema.generated";
 import type { MemberContext } from "../../shared/http/bindRoute";
@@ -23,9 +23,7 @@ export function selectStaff(
     .selectFrom("memberships")
     .where("orgId", "=", member.orgId)
     .where("role", "<>", "customer");
-  return search
-    ? staff.where(matchesSearch(sql`concat_ws(' ', sort_name, lower(employee_number))`, search))
-    : staff;
+  return search ? staff.where(matchesPersonSearch(search)) : staff;
 }
 
 export function listBalances(

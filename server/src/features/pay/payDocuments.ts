@@ -73,7 +73,7 @@ async function announceChange(
   context.publishChange(payTopic, { membershipIds: [employeeId] });
 }
 
-/** Uploading a folder again after an interruption must not repeat the documents that had arrived. */
+/** Uploading a batch again after an interruption must not repeat the documents that had arrived. */
 async function requireNewContent(
   { db }: MemberContext,
   { employeeId, period, fileId }: StoredPayDocument

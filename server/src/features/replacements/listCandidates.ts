@@ -6,7 +6,7 @@ import type { ReplacementCandidate } from "@crewpost/core/replacements/schemas";
 import { getLocalDate } from "@crewpost/core/time/zones";
 import { sql } from "kysely";
 import { matchesPeopleScope } from "../../shared/authorization/scope";
-import { matchesSearch } from "../../shared/database/expressions";
+import { matchesPersonSearch } from "../../shared/database/expressions";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { HandlerContext } from "../../shared/http/bindRoute";
 import { contactPhoneExpression } from "../memberships/membershipQueries";
@@ -65,7 +65,7 @@ export async function listCandidates(
     .where("role", "in", ["employee", "supervisor"])
     .where("id", "<>", member.id)
     .where("id", "not in", bookedIds);
-  if (query.search) candidates = candidates.where(matchesSearch(sql.ref("sortName"), query.search));
+  if (query.search) candidates = candidates.where(matchesPersonSearch(query.search));
 
   const page = await fetchPage(candidates, query, [
     sql`(memberships.id in ${nonCompliantIds})`,

@@ -9,7 +9,8 @@ import { sql } from "kysely";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { notifyMembers } from "../../shared/push/notifyMembers";
-import { applyShiftChanges, requireAssignableEmployees } from "../schedule/applyShiftChanges";
+import { applyShiftChanges } from "../schedule/applyShiftChanges";
+import { requireAssignableEmployees } from "../schedule/scheduleScope";
 import { requireNoOverlap } from "../schedule/shiftOverlaps";
 import { getShiftDetail } from "../schedule/shiftQueries";
 import {

@@ -7,10 +7,12 @@ import {
   type SeriesOccurrence
 } from "@crewpost/core/schedule/shiftTimes";
 import { type Selectable, sql } from "kysely";
+import { insertRows } from "../../shared/database/bulkWrites";
 import type { Db } from "../../shared/database/database";
 import type { ShiftSeries } from "../../shared/database/schema.generated";
 import type { MemberContext } from "../../shared/http/bindRoute";
-import { applyShiftChanges, joinSchedulableJobs, requireAssignableEmployees } from "./applyShiftChanges";
+import { applyShiftChanges } from "./applyShiftChanges";
+import { joinSchedulableJobs, requireAssignableEmployees } from "./scheduleScope";
 import {
   buildCancellation,
   buildEdit,
@@ -22,9 +24,6 @@ import {
   type ShiftChange,
   type StoredShift
 } from "./shiftStore";
-
-/** Keeps an insert below PostgreSQL's limit of 65,535 parameters. */
-const seriesBatchSize = 1000;
 
 /** An occurrence that has already started is skipped, because its employee could not have known of it. */
 export function buildSeriesShifts(
@@ -85,10 +84,11 @@ export async function createShiftSeries(
       `series ${emptySeries.id} has no occurrence between ${now} and endDate ${emptySeries.endDate}`
     );
   }
-  for (let index = 0; index < plans.length; index += seriesBatchSize) {
-    const rows = plans.slice(index, index + seriesBatchSize).map(({ series }) => series);
-    await db.insertInto("shiftSeries").values(rows).execute();
-  }
+  await insertRows(
+    db,
+    "shiftSeries",
+    plans.map(({ series }) => series)
+  );
   await applyShiftChanges(
     context,
     plans.flatMap(({ shifts }) => shifts.map((current) => ({ previous: null, current })))

@@ -4,6 +4,7 @@ import type { WeekQuery } from "@crewpost/core/schedule/routes";
 import { maxShiftDurationMs, type ShiftDetail, type ShiftSummary } from "@crewpost/core/schedule/schemas";
 import { addDays } from "@crewpost/core/time/dates";
 import { addMilliseconds } from "@crewpost/core/time/durations";
+import { getWidestInterval } from "@crewpost/core/time/zones";
 import { type SelectQueryBuilder, sql } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import { matchesJobScope } from "../../shared/authorization/scope";
@@ -32,16 +33,14 @@ export function listWeekShifts(
   owner: { jobId: string } | { employeeId: string },
   { weekStart, ...pageQuery }: WeekQuery
 ): Promise<Page<ShiftSummary>> {
+  const weekEnd = addDays(weekStart, 6);
+  const { start, end } = getWidestInterval({ from: weekStart, to: weekEnd });
   const shifts = selectShiftSummaries(db)
     .where((eb) => eb.and(owner))
     .where("status", "<>", "cancelled")
     // The first range holds the week in every zone and bounds the index scan; the second is exact.
-    .where((eb) =>
-      eb.between("startAt", `${addDays(weekStart, -1)}T00:00Z`, `${addDays(weekStart, 8)}T00:00Z`)
-    )
-    .where(
-      sql<boolean>`(start_at at time zone jobs.timezone)::date between ${weekStart} and ${addDays(weekStart, 6)}`
-    );
+    .where((eb) => eb.between("startAt", start, end))
+    .where(sql<boolean>`(start_at at time zone jobs.timezone)::date between ${weekStart} and ${weekEnd}`);
   return fetchPage(shifts, pageQuery, ["shifts.startAt", "shifts.id"]);
 }
 

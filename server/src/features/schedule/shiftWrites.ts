@@ -3,7 +3,8 @@ import { addDays } from "@crewpost/core/time/dates";
 import { sql } from "kysely";
 import type { Db } from "../../shared/database/database";
 import type { MemberContext } from "../../shared/http/bindRoute";
-import { applyShiftChanges, joinSchedulableJobs, requireAssignableEmployees } from "./applyShiftChanges";
+import { applyShiftChanges } from "./applyShiftChanges";
+import { joinSchedulableJobs, requireAssignableEmployees } from "./scheduleScope";
 import { buildSeriesRemoval, listFollowingShifts } from "./seriesWrites";
 import {
   buildCancellation,

@@ -1,5 +1,6 @@
-import { type AnswerTally, type QuestionResult, summarizeQuestions } from "@crewpost/core/surveys/results";
+import type { QuestionResult } from "@crewpost/core/surveys/results";
 import type { ResponseFilter, Survey, SurveyResults } from "@crewpost/core/surveys/schemas";
+import { type AnswerTally, summarizeQuestions } from "@crewpost/core/surveys/summarizeQuestions";
 import { type SelectQueryBuilder, sql } from "kysely";
 import type { Member } from "../../shared/authorization/authenticateToken";
 import type { Db } from "../../shared/database/database";

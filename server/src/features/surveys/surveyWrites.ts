@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import { createFieldError, HttpError } from "@crewpost/core/api/errors";
-import { assignQuestionIds } from "@crewpost/core/surveys/questions";
+import { assignQuestionIds } from "@crewpost/core/surveys/assignQuestionIds";
 import { surveyTopic } from "@crewpost/core/surveys/routes";
 import type { Survey, SurveyFields } from "@crewpost/core/surveys/schemas";
 import { getLocalDate } from "@crewpost/core/time/zones";

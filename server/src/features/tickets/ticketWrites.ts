@@ -28,7 +28,7 @@ function createMissingGrantError({ member }: MemberContext): HttpError {
   );
 }
 
-function rejectStatus({ id, status }: WorkTicket, errorCode: TicketErrorCode | null): void {
+function requireAllowedStatus({ id, status }: WorkTicket, errorCode: TicketErrorCode | null): void {
   if (errorCode)
     throw new HttpError(409, errorCode, `status "${status}" of ticket ${id} does not allow this write`);
 }
@@ -94,7 +94,7 @@ export async function editTicket(
   const { id: _editId, deviceTime, ...changes } = context.body;
   const storedTicket = await lockTicket(context, params.id);
   if (!canApplyChanges(member, storedTicket, changes)) throw createMissingGrantError(context);
-  rejectStatus(storedTicket, getEditErrorCode(storedTicket));
+  requireAllowedStatus(storedTicket, getEditErrorCode(storedTicket));
 
   const ticket = applyTicketChanges(storedTicket, changes, clampToNow(deviceTime, context.now));
   const { id, jobId, title, notes, billable, total, status, completedAt } = ticket;
@@ -125,7 +125,7 @@ export async function signTicket(
   const { db, params, body } = context;
   const ticket = await lockTicket(context, params.id);
   const { id, jobId } = ticket;
-  rejectStatus(ticket, getSignErrorCode(ticket));
+  requireAllowedStatus(ticket, getSignErrorCode(ticket));
 
   const signature = await storeSignature(
     context,

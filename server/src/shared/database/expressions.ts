@@ -13,3 +13,11 @@ export function matchesSearch(foldedText: Expression<string>, searchText: string
     .map((word) => sql`strpos(${foldedText}, ${word}) > 0`);
   return sql<boolean>`(${sql.join(conditions, sql` and `)})`;
 }
+
+/** A `where` condition on `memberships`: a search of the name and the employee number. */
+export function matchesPersonSearch(searchText: string): RawBuilder<boolean> {
+  return matchesSearch(
+    sql`concat_ws(' ', memberships.sort_name, lower(memberships.employee_number))`,
+    searchText
+  );
+}

@@ -1,5 +1,6 @@
 import type { Grant } from "@crewpost/core/api/access";
 import { sql } from "kysely";
+import { selectJobMemberIds } from "../authorization/selectJobMemberIds";
 import type { Db } from "../database/database";
 
 /** The membership ids of a job's active supervisors by name, or of the admins if it has none. `grant` narrows both. */
@@ -29,14 +30,11 @@ export async function listJobSupervisorIds(db: Db, jobId: string, grant?: Grant)
 export async function listJobCustomerIds(db: Db, jobId: string, grant: Grant): Promise<string[]> {
   const customers = await db
     .selectFrom("memberships")
-    .innerJoin("jobs", "jobs.customerAccountId", "memberships.customerAccountId")
-    .select("memberships.id")
-    .where("jobs.id", "=", jobId)
-    .where("memberships.active", "=", true)
-    .where(sql<boolean>`${grant} = any(memberships.grants)`)
-    .where(
-      sql<boolean>`coalesce((select bool_or(job_id = jobs.id) from membership_jobs where membership_id = memberships.id), true)`
-    )
+    .select("id")
+    .where("id", "in", selectJobMemberIds([jobId]))
+    .where("role", "=", "customer")
+    .where("active", "=", true)
+    .where(sql<boolean>`${grant} = any(grants)`)
     .execute();
   return customers.map(({ id }) => id);
 }

@@ -56,6 +56,6 @@ export function selectSignature(idColumn: string): RawBuilder<Signature | null> 
       'signerId', case when signature.collected_by_name is null then signature.submitted_by end,
       'signerName', signature.signer_name,
       'collectedByName', signature.collected_by_name,
-      'signedAt', to_char(signature.signed_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+      'signedAt', format_instant(signature.signed_at))
     from signatures signature where signature.id = ${sql.ref(idColumn)})`;
 }
