@@ -6,7 +6,8 @@ module.exports = {
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {
-    colors: { ...colors, transparent: "transparent" },
+    // Tailwind's base styles colour placeholders with gray.400, overriding `placeholderTextColor` on web.
+    colors: { ...colors, transparent: "transparent", gray: { 400: colors.muted } },
     fontFamily: { regular: "Inter_400Regular", strong: "Inter_600SemiBold", heavy: "Inter_800ExtraBold" },
     extend: {
       borderRadius: { tile: "14px", control: "18px", card: "24px", header: "28px" },
