@@ -12,6 +12,8 @@ export interface DeviceOptions extends BrowserContextOptions {
   path?: string;
   /** The instant at which the phone's clock starts. Defaults to real time. */
   startTime?: string;
+  /** False opens the app without the API. */
+  isApiReachable?: boolean;
 }
 
 export interface Device {
@@ -27,7 +29,7 @@ export interface Device {
 export async function openDevice(
   browser: Browser,
   serverUrl: string,
-  { actor, path = "", startTime, ...contextOptions }: DeviceOptions = {}
+  { actor, path = "", startTime, isApiReachable = true, ...contextOptions }: DeviceOptions = {}
 ): Promise<Device> {
   const localStorage = actor
     ? [
@@ -52,7 +54,6 @@ export async function openDevice(
 
   if (startTime) await context.clock.install({ time: startTime });
 
-  let isApiReachable = true;
   const sockets: WebSocketRoute[] = [];
   await context.route(apiUrlPattern, (route) => (isApiReachable ? route.fallback() : route.abort()));
   await context.routeWebSocket(/\/realtime$/, (socket) =>
