@@ -262,3 +262,16 @@ describe("schedules", () => {
     expect(listErrors(await previewImport(admin, "schedules", content))).toEqual([expectedError]);
   });
 });
+
+test("a repeated row's error quotes the file's address, not the one that the user has changed to", async () => {
+  const organisation = await setUpOrganisation(server);
+  const { userId, email } = await organisation.createMember("employee");
+  await server.db
+    .updateTable("users")
+    .set({ email: `new-${email}` })
+    .where("id", "=", userId)
+    .execute();
+  const row = `Ana,${email},employee\n`;
+  const { errors } = await previewImport(organisation.admin, "people", `name,email,role\n${row}${row}`);
+  expect(errors).toMatchObject([{ code: "repeated_key", value: email }]);
+});

@@ -53,21 +53,22 @@ export function summarizeChanges<Entity>(
   return { rows, inserts, updates };
 }
 
-/** Reports each row whose key an earlier row has too. */
+/** Reports each row whose key an earlier row has too. `getValue` gives the text that the error quotes. */
 export function findRepeatedKeys<Row extends { rowNumber: number }>(
   rows: readonly Row[],
   column: string,
-  getKey: (row: Row) => string
+  getKey: (row: Row) => string,
+  getValue = getKey
 ): ImportError[] {
   const rowNumbersByKey = new Map<string, number>();
   return rows.flatMap((row): ImportError[] => {
-    const value = getKey(row);
-    const firstRowNumber = rowNumbersByKey.get(value);
-    if (firstRowNumber !== undefined)
-      return [
-        { rowNumber: row.rowNumber, column, code: "repeated_key", value, detail: String(firstRowNumber) }
-      ];
-    rowNumbersByKey.set(value, row.rowNumber);
+    const key = getKey(row);
+    const firstRowNumber = rowNumbersByKey.get(key);
+    if (firstRowNumber !== undefined) {
+      const detail = String(firstRowNumber);
+      return [{ rowNumber: row.rowNumber, column, code: "repeated_key", value: getValue(row), detail }];
+    }
+    rowNumbersByKey.set(key, row.rowNumber);
     return [];
   });
 }

@@ -119,7 +119,12 @@ export const planPeopleImport: ImportPlanner<ImportValues<"people">> = async (co
   return {
     rows,
     errors: [
-      ...findRepeatedKeys(changes, "email", ({ next }) => next.email),
+      ...findRepeatedKeys(
+        changes,
+        "email",
+        ({ next }) => next.email,
+        ({ values }) => values.email
+      ),
       ...rowErrors,
       ...findTakenNumbers(changes, unlistedPeople),
       ...findLastAdminRemovals(changes, unlistedPeople)
