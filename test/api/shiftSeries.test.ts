@@ -5,6 +5,7 @@ import { postShift, postShiftSeries } from "@crewpost/dev/api/createShifts";
 import { extendShiftSeriesTask } from "@crewpost/server/features/schedule/extendShiftSeriesTask";
 import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import { buildInstant, createScheduleFixture } from "../support/createScheduleFixture";
+import { sendImport } from "../support/importFiles";
 import { registerTestServer } from "../support/registerTestServer";
 
 const now = buildInstant("12:00");
@@ -227,4 +228,31 @@ test("archiving a job cancels its future shifts, ends its series and tells the e
   expect(await listAllShifts()).toEqual(["01-12 08:00 Ana"]);
   expect(await fixture.takePushes(ana)).toEqual([expect.stringMatching(/^Shifts taken off your schedule/)]);
   await expect(fixture.createShift(ben, "18:00", "20:00")).rejects.toThrow("job_archived");
+});
+
+describe("a change of the job's time zone keeps its series' local times, and moves no other shift", () => {
+  const timezone = "America/Denver";
+  const updateJob = (fields) =>
+    fixture.admin.call(jobRoutes.updateJob, { params: { id: job.id }, body: { ...job, ...fields } });
+
+  test.each([
+    ["two simultaneous edits", () => Promise.all([updateJob({ timezone }), updateJob({ timezone })])],
+    [
+      "an import",
+      async () => {
+        await updateJob({ jobNumber: "7" });
+        const header = "job_number,name,customer,address,lat,lng,timezone";
+        await sendImport(
+          fixture.admin,
+          "jobs",
+          `${header}\n7,Tower,Test Customer,1 Main St,41.88,-87.63,${timezone}`
+        );
+      }
+    ]
+  ])("by %s", async (_name, changeTimeZone) => {
+    await createSeries({ endDate: "2027-01-20" });
+    await fixture.createShift(ben, "09:00", "17:00", { dayOfMonth: 14 });
+    await changeTimeZone();
+    expect(await listAllShifts()).toEqual(["01-13 10:00 Ana", "01-14 09:00 Ben", "01-20 10:00 Ana"]);
+  });
 });

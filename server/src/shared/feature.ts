@@ -6,6 +6,7 @@ export interface DomainEvents {
   /** A staff member was deactivated or became a customer. */
   staffRemoved: { membershipId: string };
   jobArchived: { jobId: string };
+  jobTimeZonesChanged: { jobs: readonly { jobId: string; previousTimeZone: string; timeZone: string }[] };
   /** A deletion request was completed: erase this membership's coordinates and inbox. */
   membershipErased: { membershipId: string };
 }

@@ -94,6 +94,12 @@ export const planJobImport: ImportPlanner<ImportValues<"jobs">> = async (context
       await customers.insertNewAccounts();
       await insertRows(db, "jobs", inserts);
       await updateRows(db, "jobs", updates);
+      const jobs = changes.flatMap(({ previous, next }) =>
+        previous && previous.timezone !== next.timezone
+          ? { jobId: next.id, previousTimeZone: previous.timezone, timeZone: next.timezone }
+          : []
+      );
+      if (jobs.length > 0) await context.emitEvent("jobTimeZonesChanged", { jobs });
       // A customer's scope is their account's jobs, and their sockets hold a copy of it.
       context.revalidateSockets({ orgId });
       context.publishChange(jobTopic);

@@ -47,12 +47,24 @@ export const jobsFeature: ServerFeature = {
 
     bindRoute(jobRoutes.updateJob, async (context) => {
       const { db, member, params, body } = context;
-      const { id, customerAccountId } = await getJobInScope(db, member, params.id);
+      // Without the lock, two concurrent edits would both report the same change of zone.
       await db
-        .updateTable("jobs")
-        .set({ ...body, ...deriveColumns(body) })
-        .where("id", "=", id)
+        .selectFrom("jobs")
+        .select("id")
+        .where((eb) => eb.and({ id: params.id, orgId: member.orgId }))
+        .forNoKeyUpdate()
         .execute();
+      const {
+        id,
+        customerAccountId,
+        timezone: previousTimeZone
+      } = await getJobInScope(db, member, params.id);
+      const columns = { ...body, ...deriveColumns(body) };
+      await db.updateTable("jobs").set(columns).where("id", "=", id).execute();
+      if (columns.timezone !== previousTimeZone) {
+        const jobs = [{ jobId: id, previousTimeZone, timeZone: columns.timezone }];
+        await context.emitEvent("jobTimeZonesChanged", { jobs });
+      }
       if (customerAccountId !== body.customerAccountId)
         await revalidateMemberSockets(context, "customerAccountId", [
           customerAccountId,

@@ -3,6 +3,7 @@ import { getJobInScope } from "../../shared/authorization/scope";
 import type { ServerFeature } from "../../shared/feature";
 import { bindRoute } from "../../shared/http/bindRoute";
 import { extendShiftSeriesTask } from "./extendShiftSeriesTask";
+import { rezoneSeriesShifts } from "./rezoneSeriesShifts";
 import { createShiftSeries, updateFollowingShifts } from "./seriesWrites";
 import { getShiftDetail, listOpenShifts, listWeekShifts } from "./shiftQueries";
 import { cancelFutureShifts, cancelShift, createShift, openFutureShifts, updateShift } from "./shiftWrites";
@@ -34,7 +35,8 @@ export const scheduleFeature: ServerFeature = {
   tasks: [extendShiftSeriesTask],
   listeners: {
     staffRemoved: (context, { membershipId }) => openFutureShifts(context, membershipId),
-    jobArchived: (context, { jobId }) => cancelFutureShifts(context, jobId)
+    jobArchived: (context, { jobId }) => cancelFutureShifts(context, jobId),
+    jobTimeZonesChanged: rezoneSeriesShifts
   },
   constraintErrors: { shifts_no_overlap: { code: "shift_overlap", field: "employeeId" } }
 };

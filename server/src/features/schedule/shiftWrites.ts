@@ -64,7 +64,7 @@ export async function cancelShift(context: MemberContext, id: string, scope: Cha
   return { ...shift, status: "cancelled" };
 }
 
-function listFutureShifts(
+export function listFutureShifts(
   { db, now }: MemberContext,
   owner: { jobId: string } | { employeeId: string }
 ): Promise<StoredShift[]> {
