@@ -24,6 +24,8 @@ export interface Route {
   idempotent?: true;
   /** The topics that a GET reads, or that a write changes. */
   topics?: readonly Topic[];
+  /** A GET whose cost grows with the caller's scope. The app paces the refetches that change events cause. */
+  isExpensive?: true;
   /** Persists a GET's response on the phone. When storage runs short, "evictable" entries are removed first. */
   offlineCache?: "pinned" | "evictable";
 }

@@ -83,7 +83,8 @@ export const hoursRoutes = {
       search: createTextSchema(200, 0).optional()
     }),
     response: createPageSchema(timesheetListItemSchema),
-    topics: timekeepingTopics
+    topics: timekeepingTopics,
+    isExpensive: true
   }),
   getTimekeepingSummary: defineRoute({
     method: "GET",
@@ -92,7 +93,8 @@ export const hoursRoutes = {
     access: timeManagerAccess,
     query: workweekRangeSchema.extend({ jobId: idSchema.optional() }),
     response: timekeepingSummarySchema,
-    topics: timekeepingTopics
+    topics: timekeepingTopics,
+    isExpensive: true
   }),
   changePunches: defineRoute({
     method: "POST",

@@ -2,7 +2,7 @@ import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { connectRealtime } from "../shared/api/connectRealtime";
-import { refetchTopics } from "../shared/api/queryKeys";
+import { createChangeRefetcher } from "../shared/api/createChangeRefetcher";
 import { useServices } from "../shared/services";
 import { useSession } from "../shared/session/useSession";
 import { showNotificationToast } from "../shared/ui/toasts";
@@ -21,7 +21,7 @@ export default function RealtimeConnection(): null {
       apiUrl,
       handshake: { token: credentials.token, installationId: credentials.installationId, orgId },
       onResync: synchronizeData,
-      onChange: (topicNames) => refetchTopics(queryClient, topicNames),
+      onChange: createChangeRefetcher(queryClient),
       onPush({ title, body, data: { screen, params, orgId: pushOrgId } }) {
         const canOpen = screen !== undefined && pushOrgId === orgId;
         showNotificationToast(

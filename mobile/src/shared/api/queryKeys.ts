@@ -53,10 +53,15 @@ export async function refetchQueries(
   );
 }
 
-export function refetchTopics(queryClient: QueryClient, topicNames: readonly string[]): Promise<void> {
+export function refetchTopics(
+  queryClient: QueryClient,
+  topicNames: readonly string[],
+  isRouteIncluded: (route: Route) => boolean = () => true
+): Promise<void> {
   return refetchQueries(queryClient, ({ queryKey }) => {
     const route = routesById.get(getQueryDescriptor(queryKey)?.routeId ?? "");
-    return route?.topics?.some(({ name }) => topicNames.includes(name)) ?? false;
+    if (!route?.topics || !isRouteIncluded(route)) return false;
+    return route.topics.some(({ name }) => topicNames.includes(name));
   });
 }
 

@@ -9,7 +9,12 @@ import { matchesPersonSearch } from "../../shared/database/expressions";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { HandlerContext } from "../../shared/http/bindRoute";
 import { hasWholeOrganisation, selectEmployees } from "./timekeepingScope";
-import { employeeBatchSize, iterateTimesheets, loadTimesheets, resolveJobIds } from "./timesheetBatches";
+import {
+  employeeBatchSize,
+  iterateTimesheets,
+  loadScreenTimesheets,
+  resolveJobIds
+} from "./timesheetBatches";
 
 const employeeSortKeys = ["sortName", "id"] as const;
 
@@ -31,7 +36,7 @@ export async function listTimesheets(
   let { cursor } = query;
   do {
     const batch = await fetchPage(employees, { cursor, limit: employeeBatchSize }, employeeSortKeys);
-    for (const { timesheets } of await loadTimesheets(context, batch.items, { period, jobIds })) {
+    for (const { timesheets } of await loadScreenTimesheets(context, batch.items, { period, jobIds })) {
       const timesheet = timesheets[0] as TimesheetListItem;
       const rows = timesheet.rows.filter(matchesFilters);
       if (rows.length > 0) items.push({ ...timesheet, rows });
@@ -61,7 +66,7 @@ export async function getTimekeepingSummary(
     countsByException: {},
     isWholeOrganisation: await hasWholeOrganisation(db, member, period)
   };
-  for await (const batch of iterateTimesheets(context, { period, jobIds })) {
+  for await (const batch of iterateTimesheets(context, { period, jobIds }, loadScreenTimesheets)) {
     for (const { records, timesheets } of batch) {
       const { rows, ...totals } = summarizeTimesheets(timesheets);
       summary.employeeCount += 1;

@@ -3,6 +3,7 @@ import type { TimeRecords } from "@crewpost/core/hours/timeRecords";
 import { buildTimesheetRows } from "@crewpost/core/hours/timesheetRows";
 import { buildTimesheet } from "@crewpost/core/hours/timesheets";
 import type { PayPeriod } from "@crewpost/core/hours/workweeks";
+import pLimit from "p-limit";
 import { getJobInScope } from "../../shared/authorization/scope";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { loadTimeRecords } from "./loadTimeRecords";
@@ -13,6 +14,9 @@ export const employeeBatchSize = 40;
 
 /** Lets PostgreSQL read the next batches while this process works on one. */
 const concurrentBatchCount = 3;
+
+/** Shared by every Timekeeping screen that this process serves, so that punches always find a free connection. */
+const limitScreenBatches = pLimit(2);
 
 export interface TimesheetSelection {
   period: PayPeriod;
@@ -35,7 +39,7 @@ export async function resolveJobIds(
 }
 
 /** Leaves out the employees who have no row at the selected jobs. */
-export async function loadTimesheets(
+async function loadTimesheets(
   { db, now }: MemberContext,
   employees: readonly Employee[],
   { period, jobIds }: TimesheetSelection
@@ -51,10 +55,15 @@ export async function loadTimesheets(
   });
 }
 
+/** `loadTimesheets` for requests that screens repeat. They take turns by batch, so a long scan does not block a short one. */
+export const loadScreenTimesheets: typeof loadTimesheets = (...parameters) =>
+  limitScreenBatches(loadTimesheets, ...parameters);
+
 /** Yields the timesheets of everyone at the selected jobs, by name, one batch at a time. */
 export async function* iterateTimesheets(
   context: MemberContext,
-  selection: TimesheetSelection
+  selection: TimesheetSelection,
+  loadBatch = loadTimesheets
 ): AsyncGenerator<EmployeeTimesheets[]> {
   const employees = await selectEmployees(context.db, context.member, selection.period, selection.jobIds)
     .orderBy("sortName")
@@ -63,7 +72,7 @@ export async function* iterateTimesheets(
   const pendingBatches: Promise<EmployeeTimesheets[]>[] = [];
   try {
     for (let index = 0; index < employees.length; index += employeeBatchSize) {
-      const batch = loadTimesheets(context, employees.slice(index, index + employeeBatchSize), selection);
+      const batch = loadBatch(context, employees.slice(index, index + employeeBatchSize), selection);
       // A failure is thrown when the batch's turn comes; until then it must not count as unhandled.
       batch.catch(() => undefined);
       if (pendingBatches.push(batch) === concurrentBatchCount) yield* pendingBatches.splice(0, 1);
