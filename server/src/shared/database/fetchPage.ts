@@ -30,7 +30,9 @@ export async function fetchPage<Tables, Table extends keyof Tables, Row>(
       sql<boolean>`(${sql.join(keys)}) ${operator} (${sql.join(decodeCursor(cursor, keys.length))})`
     );
   }
-  const cursorColumn = sql<string>`json_build_array(${sql.join(keys.map((key) => sql`(${key})::text`))})::text`;
+  // PostgreSQL evaluates a subquery after the sort and limit, but a cheap expression for every row that it sorts.
+  const keyTexts = sql.join(keys.map((key) => sql`(${key})::text`));
+  const cursorColumn = sql<string>`(select json_agg(key_text)::text from unnest(array[${keyTexts}]) as key_text)`;
   const rows = (await pageQuery.select(cursorColumn.as("pageCursor")).execute()) as (Row & {
     pageCursor: string;
   })[];
