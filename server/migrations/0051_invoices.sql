@@ -1,3 +1,6 @@
+-- A trusted extension: the database's owner can create it without superuser rights.
+create extension if not exists pg_trgm;
+
 create type invoice_status as enum ('open', 'paid', 'overdue');
 
 create table invoices (
@@ -19,3 +22,5 @@ create table invoices (
 create index on invoices (org_id, date, number);
 create index on invoices (org_id, status, date, number);
 create index on invoices (job_id, date, number);
+-- Finds any part of an invoice number.
+create index on invoices using gin (lower(number) gin_trgm_ops);

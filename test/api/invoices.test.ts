@@ -35,6 +35,7 @@ test("a customer's invoices are listed latest first, filtered and summed by stat
   expect(await listNumbers(customer)).toEqual(["43", "42", "41", "40"]);
   expect(await listNumbers(customer, { status: "overdue" })).toEqual(["41"]);
   expect(await listNumbers(customer, { search: "42" })).toEqual(["42"]);
+  for (const search of ["4_", "%", "\\"]) expect(await listNumbers(customer, { search })).toEqual([]);
   expect(await listNumbers(customer, { search: "PENA", status: "paid" })).toEqual(["40"]);
   expect(await customer.call(invoiceRoutes.getAmountsDue)).toEqual({
     unpaidAmount: "1000.40",

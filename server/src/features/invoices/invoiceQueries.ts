@@ -45,8 +45,12 @@ export async function listInvoices(
       .select("id")
       .where(matchesJobScope(context.member, "jobs", "id"))
       .where(matchesSearch(sql`sort_name`, search));
+    // With an array instead of `in`, each side of the `or` can use its index.
     query = query.where((eb) =>
-      eb.or([matchesSearch(sql`lower(number)`, search), eb("jobId", "in", matchingJobs)])
+      eb.or([
+        matchesSearch(sql`lower(number)`, search),
+        sql<boolean>`invoices.job_id = any(array${matchingJobs})`
+      ])
     );
   }
   const page = await fetchPage(query, pageQuery, ["date", "number"], "desc");

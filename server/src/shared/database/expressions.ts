@@ -10,7 +10,8 @@ export function isAnyOf(column: string, ids: readonly string[]): RawBuilder<bool
 export function matchesSearch(foldedText: Expression<string>, searchText: string): RawBuilder<boolean> {
   const conditions = foldText(searchText)
     .split(/\s+/)
-    .map((word) => sql`strpos(${foldedText}, ${word}) > 0`);
+    .map((word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`)
+    .map((pattern) => sql`${foldedText} like ${pattern}`);
   return sql<boolean>`(${sql.join(conditions, sql` and `)})`;
 }
 
