@@ -88,7 +88,7 @@ export function registerRoutes(
       // Authorizing here refuses a request before its body is read.
       async onRequest(request, reply) {
         request.setDecorator("caller", await authorizeRequest(route, request, dependencies));
-        removeEmptyBodyContentType(request);
+        if (!route.body) removeEmptyBodyContentType(request);
         await waitForLargeBodySlot(request, reply);
       },
       async handler(request, reply) {
