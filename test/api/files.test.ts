@@ -5,6 +5,7 @@ import { drawPdf } from "@crewpost/dev/files/drawPdf";
 import { drawPhoto } from "@crewpost/dev/files/drawPhoto";
 import { uploadFile, uploadPhoto } from "@crewpost/dev/files/uploadFiles";
 import { deleteOwnerlessFilesTask } from "@crewpost/server/features/files/tasks";
+import { hashSha256 } from "@crewpost/server/shared/authorization/secrets";
 import sharp from "sharp";
 import { beforeAll, expect, test } from "vitest";
 import { drawSidewaysPhoto, inspectImage } from "../support/images";
@@ -117,4 +118,15 @@ test("an ownerless file is deleted after 90 days, and an attached one never", as
   }
   expect(await listIdsAfterCleanup("2027-04-12T17:00:00Z")).toHaveLength(2);
   expect(await listIdsAfterCleanup("2027-04-12T19:00:00Z")).toEqual([{ id: ids[0] }]);
+});
+
+test("a member's 2,001st upload in an hour is refused, and other members are not limited", async () => {
+  const { admin, createMember } = await setUpOrganisation(server);
+  const uploader = await createMember("employee");
+  await uploadPhoto(uploader);
+  const key = `uploads-by-member:${hashSha256(uploader.id).toString("base64url")}`;
+  await server.db.updateTable("rateLimits").set({ points: 1999 }).where("key", "=", key).execute();
+  await uploadPhoto(uploader);
+  await expect(uploadPhoto(uploader)).rejects.toThrow(/429.*allows 2000/);
+  await uploadPhoto(admin);
 });

@@ -5,6 +5,10 @@ import { encodeImage } from "../../shared/files/encodeImage";
 import { assertCompletePdf, hasImageHeader, hasPdfHeader } from "../../shared/files/fileFormats";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { createIdConflictError } from "../../shared/http/idempotency";
+import { consumeRateLimits } from "../../shared/http/rateLimits";
+
+/** An admin uploads a pay stub for every employee at once. A phone's queue retries after a 429. */
+const maxUploadsPerHour = { admin: 20_000, other: 2000 };
 
 async function encodeUpload(
   upload: Uint8Array
@@ -24,6 +28,10 @@ export async function storeUpload(
   upload: Uint8Array
 ): Promise<StoredFile> {
   const { db, member, now } = context;
+  const maxCount = maxUploadsPerHour[member.role === "admin" ? "admin" : "other"];
+  await consumeRateLimits(context.dependencies.database, [
+    { name: "uploads-by-member", subject: member.id, maxCount, windowSeconds: 3600 }
+  ]);
   const uploadHash = hashSha256(upload);
   const encodedFile = await encodeUpload(upload);
   const insertedFile = await db
