@@ -195,6 +195,12 @@ describe("scope and shifts", () => {
     expect(await listStatuses()).toEqual(["in conflict", "in accepted"]);
   });
 
+  test("a punch outside the employee's scope does not disclose its job in the clock status", async () => {
+    const { id: jobId } = await organisation.createJob();
+    expect((await createPunch("in", "2027-01-12T14:00:00Z", { jobId })).code).toBe("job_out_of_scope");
+    expect(await employee.call(clockRoutes.getClockStatus)).toMatchObject({ punches: [{ jobId }], jobs: [] });
+  });
+
   test("a relief shift keeps its job in scope for a punch that syncs five days late", async () => {
     const otherJob = await organisation.createJob();
     const shift = await createShift("2027-01-07T23:00:00Z", "2027-01-08T05:00:00Z", otherJob.id);

@@ -73,7 +73,7 @@ export const clockStatusSchema = z.object({
   lateThresholdMinutes: z.number(),
   punches: z.array(punchSchema),
   shifts: z.array(shiftSchema),
-  /** The jobs that `punches` and `shifts` refer to. */
+  /** The jobs that `punches` and `shifts` refer to, except that of a punch refused as out of scope. */
   jobs: z.array(clockJobSchema)
 });
 export type ClockStatus = z.output<typeof clockStatusSchema>;

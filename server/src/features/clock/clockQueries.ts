@@ -52,7 +52,9 @@ export async function getClockStatus(db: Db, member: Member, now: string): Promi
     )
     .orderBy("startAt")
     .execute();
-  const jobIds = [...new Set([...punches, ...shifts].map(({ jobId }) => jobId))];
+  // A punch that was refused as out of scope must not disclose its job's address.
+  const punchesInScope = punches.filter(({ outOfScope, status }) => !outOfScope || status === "accepted");
+  const jobIds = [...new Set([...punchesInScope, ...shifts].map(({ jobId }) => jobId))];
   const jobs = await db.selectFrom("jobs").select(clockJobColumns).where(isAnyOf("id", jobIds)).execute();
   return {
     employeeId: member.id,
