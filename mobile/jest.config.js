@@ -31,7 +31,11 @@ module.exports = {
         }
       ]
     },
-    moduleNameMapper: { "^axios$": require.resolve("axios/dist/browser/axios.cjs") },
+    moduleNameMapper: {
+      // The entry that Metro uses. In the CommonJS build, worklets capture all of React Native.
+      "^@gorhom/bottom-sheet$": require.resolve("@gorhom/bottom-sheet/src/index.ts"),
+      "^axios$": require.resolve("axios/dist/browser/axios.cjs")
+    },
     transformIgnorePatterns: [
       `node_modules/(?!${esmPackages.join("|")})`,
       "/node_modules/react-native-(reanimated|worklets)/plugin/",

@@ -12,6 +12,8 @@ for (const name of [
 ]) {
   NativeModules[name] = {};
 }
+// A "use dom" component derives its WebView's URL from the bundle's.
+NativeModules.SourceCode = { getConstants: () => ({ scriptURL: "http://localhost:8081/index.bundle" }) };
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock")

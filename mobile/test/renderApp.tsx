@@ -1,15 +1,20 @@
 import { randomUUID } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { cleanupAsync, configure, render, screen } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, cleanupAsync, configure, render, screen } from "@testing-library/react-native";
 import { Paths } from "expo-file-system";
+import { toast } from "sonner-native";
 import { createApp } from "../src/app/createApp";
 import { createInMemoryServer } from "./createInMemoryServer";
 
 configure({ asyncUtilTimeout: 60_000 });
+// Queries notify from a timer, which can fire between two steps of a test.
+notifyManager.setNotifyFunction((notifyObservers) => void act(notifyObservers));
 
 const queryClients = [];
 afterEach(async () => {
   await cleanupAsync();
+  toast.dismiss();
   for (const queryClient of queryClients.splice(0)) queryClient.clear();
 });
 
@@ -57,7 +62,11 @@ export async function renderApp({
       locationSource: { ...onSiteLocationSource, ...locationSource }
     });
     app.services.registry.sections.push(...sections);
-    queryClients.push(app.services.queryClient);
+    const { queryClient } = app.services;
+    const { queries, mutations } = queryClient.getDefaultOptions();
+    // A garbage collection timer would keep Jest running for five minutes.
+    queryClient.setDefaultOptions({ queries: { ...queries, gcTime: Infinity }, mutations });
+    queryClients.push(queryClient);
     return app;
   }
 
