@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Platform, useWindowDimensions, View } from "react
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslate } from "../i18n/translation";
 import Slot from "../registry/Slot";
+import { MembershipContext } from "../session/useMembership";
 import { cardShadow, useIsWideLayout } from "../theme/theme";
 import IconButton from "../ui/IconButton";
 import Logo from "../ui/Logo";
@@ -39,7 +40,10 @@ export default function ScreenFrame({
   const insets = useSafeAreaInsets();
   const isTab = useContext(IsTabContext);
   const isAboveTabBar = !useIsWideLayout() && isTab;
-  const isTitleLong = title.length * 14 > useWindowDimensions().width - (actions || isTab ? 210 : 120);
+  const { width } = useWindowDimensions();
+  // A customer's tabs have two header buttons, which on a small phone leave the title no room beside the logo.
+  const showsLogo = useContext(MembershipContext)?.role !== "customer" || width >= 360;
+  const isTitleLong = title.length * 14 > width - (actions || isTab ? 210 : 120);
   // On web a covered screen would otherwise stay in the keyboard's tab order.
   const isHidden = !useIsFocused() && Platform.OS === "web";
   const columnClass = getColumnClass(isWide);
@@ -70,7 +74,7 @@ export default function ScreenFrame({
                 onPress={navigation.goBack}
               />
             ) : (
-              <Logo size={44} />
+              showsLogo && <Logo size={44} />
             )}
             <View className="flex-1 pl-1">
               <Text role="heading" variant={isTitleLong ? "subheading" : "title"} numberOfLines={2}>
