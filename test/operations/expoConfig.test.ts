@@ -1,11 +1,9 @@
 import { execFile } from "node:child_process";
 import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
-import { createRequire } from "node:module";
 import { promisify } from "node:util";
 import { beforeAll, expect, test } from "vitest";
 
-const expoCliPath = createRequire(import.meta.url).resolve("expo/bin/cli");
 const mobileDirectory = new URL("../../mobile/", import.meta.url);
 const expectedPermissionTextKeys = [
   "NSCameraUsageDescription",
@@ -20,11 +18,10 @@ let ios;
 let manifest;
 
 beforeAll(async () => {
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    [expoCliPath, "config", "--type", "introspect", "--json"],
-    { cwd: mobileDirectory, env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } }
-  );
+  const { stdout } = await promisify(execFile)("npx", ["expo", "config", "--type", "introspect", "--json"], {
+    cwd: mobileDirectory,
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" }
+  });
   config = JSON.parse(stdout);
   ios = config._internal.modResults.ios;
   manifest = config._internal.modResults.android.manifest.manifest;

@@ -1,19 +1,19 @@
 import { randomBytes } from "node:crypto";
 import { HttpError } from "@crewpost/core/api/errors";
 import { clockRoutes } from "@crewpost/core/clock/routes";
-import { punchWrite } from "@crewpost/mobile/src/features/clock/api/punchWrite";
-import { buildQueryKey } from "@crewpost/mobile/src/shared/api/queryKeys";
-import { createDraftStore } from "@crewpost/mobile/src/shared/offline/createDraftStore";
-import { createPersistentCache } from "@crewpost/mobile/src/shared/offline/createPersistentCache";
-import { createWriteQueue } from "@crewpost/mobile/src/shared/offline/createWriteQueue";
-import { createSession } from "@crewpost/mobile/src/shared/session/createSession";
+import { punchWrite } from "../../features/clock/api/punchWrite";
+import { buildQueryKey } from "../api/queryKeys";
+import { createDraftStore } from "./createDraftStore";
+import { createPersistentCache } from "./createPersistentCache";
+import { createWriteQueue } from "./createWriteQueue";
+import { createSession } from "../session/createSession";
 import { QueryClient } from "@tanstack/react-query";
 import { expect, test, vi } from "vitest";
-import { createMemoryStorage } from "../support/createMemoryStorage";
+import { createMemoryStorage } from "../../../test/createMemoryStorage";
 
 vi.mock("expo-crypto", () => ({ getRandomBytes: randomBytes }));
-vi.mock("@crewpost/mobile/src/shared/storage/secureStorage", async () => ({
-  secureStorage: (await import("../support/createMemoryStorage")).createMemoryStorage()
+vi.mock("../storage/secureStorage", async () => ({
+  secureStorage: (await import("../../../test/createMemoryStorage")).createMemoryStorage()
 }));
 
 const queryKey = buildQueryKey(clockRoutes.listClockJobs, "org", "complete", { query: {} });
