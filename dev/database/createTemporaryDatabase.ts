@@ -7,7 +7,7 @@ import { migrateDatabase } from "@crewpost/server/shared/database/migrateDatabas
 import { createLogger } from "@crewpost/server/shared/logging/createLogger";
 import type pg from "pg";
 import {
-  createEmptyDatabase,
+  createPopulatedDatabase,
   dropDatabase,
   getDatabaseUrl,
   hasDatabase,
@@ -28,14 +28,11 @@ async function ensureTemplateDatabase(client: pg.Client): Promise<string> {
 
   await client.query("select pg_advisory_lock(hashtext($1))", [templateName]);
   if (!(await hasDatabase(client, templateName))) {
-    // The rename makes the template appear only when it is complete.
-    const stagingName = `${templateName}_staging`;
-    await dropDatabase(client, stagingName);
-    await createEmptyDatabase(client, stagingName);
-    const logger = createLogger("error");
-    const database = createDatabase(getDatabaseUrl(stagingName), logger);
-    await migrateDatabase(database, logger).finally(() => database.pool.end());
-    await client.query(`alter database ${stagingName} rename to ${templateName}`);
+    await createPopulatedDatabase(client, templateName, (databaseUrl) => {
+      const logger = createLogger("error");
+      const database = createDatabase(databaseUrl, logger);
+      return migrateDatabase(database, logger).finally(() => database.pool.end());
+    });
   }
   await client.query("select pg_advisory_unlock_all()");
   return templateName;

@@ -51,3 +51,18 @@ export async function createEmptyDatabase(client: pg.Client, databaseName: strin
 export async function dropDatabase(client: pg.Client, databaseName: string): Promise<void> {
   await client.query(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
 }
+
+/** The database gets `databaseName` only after `populate` resolves, so an interrupted run leaves no partial one. */
+export async function createPopulatedDatabase(
+  client: pg.Client,
+  databaseName: string,
+  populate: (databaseUrl: string) => Promise<unknown>
+): Promise<void> {
+  const partialName = `${databaseName}_partial`;
+  await dropDatabase(client, partialName);
+  await createEmptyDatabase(client, partialName);
+  await populate(getDatabaseUrl(partialName));
+  await client.query(
+    `alter database ${pg.escapeIdentifier(partialName)} rename to ${pg.escapeIdentifier(databaseName)}`
+  );
+}

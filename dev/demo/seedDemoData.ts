@@ -1,6 +1,5 @@
 import { sql } from "kysely";
 import { startLocalServer } from "../server/startLocalServer";
-import { testLogins } from "../testLogins";
 import { seedClockHistory } from "./seedClockHistory";
 import { seedCompliance } from "./seedCompliance";
 import { seedHours } from "./seedHours";
@@ -32,19 +31,10 @@ const featureSeeds: ((demo: Demo) => Promise<void>)[] = [
   seedInvoices
 ];
 
-/** Creates the demo contractor through the API, unless the database already has it. */
+/** Creates the demo contractor through the API. */
 export async function seedDemoData(databaseUrl: string): Promise<void> {
   const server = await startLocalServer({ databaseUrl });
   try {
-    if (
-      await server.db
-        .selectFrom("memberships")
-        .select("id")
-        .where("invitedEmail", "=", testLogins.admin.email)
-        .executeTakeFirst()
-    )
-      return;
-    console.log("Creating the demo data…");
     const demo = await seedOrganisation(server);
     for (const seedFeature of featureSeeds) {
       await seedFeature(demo);

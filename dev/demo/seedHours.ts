@@ -117,10 +117,12 @@ async function approveWeek(
 }
 
 export async function seedHours(demo: Demo): Promise<void> {
-  const today = getLocalDate(demo.now, demoTimeZone);
-  for (const weekCount of [3, 2, 1]) await approveWeek(demo, addDays(today, -7 * weekCount), weekCount > 1);
-
   const lastFinishedDaytime = getLocalDate(addMilliseconds(demo.now, -16 * hourMs), demoTimeZone);
+  // Early in a workweek, the previous one holds the exceptions and stays unapproved.
+  const firstExceptionDate = addDays(lastFinishedDaytime, -2);
+  for (const weekCount of [3, 2, 1])
+    await approveWeek(demo, addDays(firstExceptionDate, -7 * weekCount), weekCount > 1);
+
   await seedPunchExceptions(demo, lastFinishedDaytime);
   await seedGapExceptions(demo, addDays(lastFinishedDaytime, -1));
   await seedReviewExceptions(demo, addDays(lastFinishedDaytime, -1));

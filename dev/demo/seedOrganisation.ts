@@ -10,7 +10,7 @@ export interface CrewMember extends Actor {
   assignment: CrewAssignment;
 }
 
-/** What each feature's seed function receives. A seed may move `server.clock` up to 25 days back to write history. */
+/** What each feature's seed function receives. A seed may move `server.clock` back to write history. */
 export interface Demo extends OrganisationBuilder {
   server: LocalServer;
   /** The real time at which seeding began. */

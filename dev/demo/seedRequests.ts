@@ -28,7 +28,7 @@ const demoRequests: DemoRequest[] = [
     neededInDays: -3,
     kind: "other",
     description: "Could the crew wash the outside of the atrium windows?",
-    changes: [["declined", 196, "It is below freezing all week. We can book this from mid-March."]]
+    changes: [["declined", 196, "This needs a rope-access crew, which we do not have. I can recommend one."]]
   },
   {
     site: "tower",
@@ -79,7 +79,7 @@ const demoRequests: DemoRequest[] = [
     ageHours: 2,
     neededInDays: 2,
     kind: "extra_work",
-    description: "Salt stains at the Canal Street entrance. Please machine-scrub the vestibule.",
+    description: "Mud stains at the Canal Street entrance. Please machine-scrub the vestibule.",
     scene: "stainedFloor"
   }
 ];

@@ -56,7 +56,7 @@ export async function seedSurveys(demo: Demo): Promise<void> {
     ]
   });
   await submitResponses(demo, siteSurvey, [
-    [customer, tower, 4, "Entrances", "Salt builds up in the lobby by noon. A second mopping would help."],
+    [customer, tower, 4, "Entrances", "Grit builds up in the lobby by noon. A second mopping would help."],
     [plazaContact, plaza, 3, "Restrooms", "The third-floor restrooms run out of towels on Thursdays."],
     [clinicContact, clinic, 5, "Entrances", "Nothing. Rosa is wonderful."],
     [warehouseContact, warehouse, 5, "Loading dock", null],

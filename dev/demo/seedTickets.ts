@@ -40,7 +40,7 @@ const demoTickets: DemoTicket[] = [
     ageHours: 220,
     status: "cancelled",
     title: "Pressure-wash the river terrace",
-    notes: "Postponed until spring at the customer's request."
+    notes: "Postponed at the customer's request."
   },
   {
     site: "tower",

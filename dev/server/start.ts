@@ -6,15 +6,9 @@ import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
 import { serverTimeHeader } from "@crewpost/core/api/realtime";
 import cors from "@fastify/cors";
-import {
-  createEmptyDatabase,
-  devDatabaseUrl,
-  dropDatabase,
-  hasDatabase,
-  runAsDatabaseAdmin
-} from "../database/databaseAdmin";
+import { devDatabaseUrl } from "../database/databaseAdmin";
+import { prepareDevDatabase } from "../database/prepareDevDatabase";
 import { ensureUpcomingShift } from "../demo/ensureUpcomingShift";
-import { seedDemoData } from "../demo/seedDemoData";
 import { inboxPagePath, serveInboxPage } from "../fakes/serveInboxPage";
 import { mapTilePathTemplate } from "../fakes/serveMapTiles";
 import { testLogins, testPassword } from "../testLogins";
@@ -50,12 +44,7 @@ const hostname = flags.lan ? getLanAddress() : "localhost";
 const apiUrl = `http://${hostname}:${flags["api-port"]}`;
 const appUrl = `http://${hostname}:${flags["app-port"]}`;
 
-await runAsDatabaseAdmin(async (client) => {
-  const databaseName = decodeURIComponent(new URL(devDatabaseUrl).pathname.slice(1));
-  if (flags.reset) await dropDatabase(client, databaseName);
-  if (!(await hasDatabase(client, databaseName))) await createEmptyDatabase(client, databaseName);
-}).catch(exitWithMessage);
-await seedDemoData(devDatabaseUrl);
+await prepareDevDatabase(flags.reset).catch(exitWithMessage);
 
 const server = await startLocalServer({
   databaseUrl: devDatabaseUrl,
