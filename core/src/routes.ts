@@ -1,5 +1,6 @@
 import { accountRoutes } from "./accounts/routes";
 import type { Route } from "./api/route";
+import { adminRoutes } from "./admin/routes";
 import { attendanceRoutes } from "./attendance/routes";
 import { clockRoutes } from "./clock/routes";
 import { complianceRoutes } from "./compliance/routes";
@@ -30,6 +31,7 @@ import { ticketRoutes } from "./tickets/routes";
 
 const routeGroups: Record<string, Route>[] = [
   accountRoutes,
+  adminRoutes,
   attendanceRoutes,
   clockRoutes,
   complianceRoutes,

@@ -1,5 +1,6 @@
 import type { ServerFeature } from "../shared/feature";
 import { accountsFeature } from "./accounts/feature";
+import { adminFeature } from "./admin/feature";
 import { attendanceFeature } from "./attendance/feature";
 import { clockFeature } from "./clock/feature";
 import { complianceFeature } from "./compliance/feature";
@@ -30,6 +31,7 @@ import { ticketsFeature } from "./tickets/feature";
 
 const recordFeatures: readonly ServerFeature[] = [
   accountsFeature,
+  adminFeature,
   attendanceFeature,
   clockFeature,
   complianceFeature,
