@@ -11,12 +11,14 @@ const chooseCsv = (page, content) =>
     { name: "office.csv", mimeType: "text/csv", buffer: Buffer.from(content) }
   ]);
 
-test("an admin imports jobs, people and schedules into an empty organisation, and sends the invitations", async ({
+test("the checklist leads an admin from an empty organisation through imports and invitations to a template", async ({
   server,
   organisation,
   openApp
 }) => {
-  const { page } = await openApp({ actor: organisation.admin, path: "admin/import" });
+  const { page } = await openApp({ actor: organisation.admin });
+  await expect(getText(page, "0 of 5 steps done")).toBeVisible();
+  await getButton(page, "Import customers and jobs").click();
   const [download] = await Promise.all([
     page.waitForEvent("download"),
     getButton(page, "Download template").click()
@@ -42,6 +44,17 @@ test("an admin imports jobs, people and schedules into an empty organisation, an
   await expect(getText(page, /Peña Plaza\s+Mon, Tue, Wed, Thu, Fri\s+10:00\sPM – 6:00\sAM/)).toBeVisible();
   await getButton(page, "Import 3 rows").click();
   await expect(getText(page, "Import complete")).toBeVisible();
+
+  await getButton(page, "Back").click();
+  await expect(getText(page, "4 of 5 steps done")).toBeVisible();
+  await getButton(page, /Make an inspection template/).click();
+  await getButton(page, "New template").click();
+  await getButton(page, /Janitorial checklist/).click();
+  await getButton(page, "Save").click();
+  await expect(getText(page, "20 items · All jobs · Version 1")).toBeVisible();
+  await getButton(page, "Back").click();
+  await expect(getButton(page, "Clock In")).toBeVisible();
+  await expect(getText(page, /steps done/)).toBeHidden();
 });
 
 test("a file that cannot be imported says why, by row and column where it can", async ({

@@ -15,8 +15,5 @@ declare module "../../shared/i18n/translation" {
 export const adminFeature: AppFeature = {
   translations: { admin: { en, es } },
   tabs: [{ key: "Admin", access: allowAdmins(), component: AdminScreen }],
-  sections: [
-    defineSection("admin", { order: 0, access: allowAdmins(), component: SetupChecklist }),
-    defineSection("todayAlerts", { order: 0, access: allowAdmins(), component: SetupChecklist })
-  ]
+  sections: [defineSection("todayAlerts", { order: 20, access: allowAdmins(), component: SetupChecklist })]
 };

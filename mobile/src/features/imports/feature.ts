@@ -3,8 +3,6 @@ import type { ImportKind } from "@crewpost/core/imports/schemas";
 import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
-import { defineSection } from "../../shared/registry/sections";
-import PendingInvitationsCard from "./components/PendingInvitationsCard";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
 
@@ -28,7 +26,6 @@ export const importsFeature: AppFeature = {
     { name: "Import", path: "admin/import", access, component: lazy(() => import("./screens/ImportScreen")) }
   ],
   sections: [
-    defineSection("admin", { order: 5, access, component: PendingInvitationsCard }),
     defineMenuLink("admin", {
       order: 40,
       access,

@@ -1,41 +1,73 @@
-import { customerRoutes } from "@crewpost/core/customers/routes";
-import { membershipRoutes } from "@crewpost/core/memberships/routes";
+import { adminRoutes, type SetupStep } from "@crewpost/core/admin/routes";
+import type { ImportKind } from "@crewpost/core/imports/schemas";
+import { scheduleRoutes } from "@crewpost/core/schedule/routes";
 import type { ReactNode } from "react";
 import { useApiQuery } from "../../../shared/api/useApiQuery";
 import { useTranslate } from "../../../shared/i18n/translation";
-import { useAppNavigation } from "../../../shared/registry/navigation";
+import { defineDraft, useDraft } from "../../../shared/offline/useDraft";
+import { type ScreenName, useAppNavigation } from "../../../shared/registry/navigation";
+import { useHasAccess } from "../../../shared/session/useMembership";
+import Button from "../../../shared/ui/Button";
 import Card from "../../../shared/ui/Card";
+import type { IconName } from "../../../shared/ui/Icon";
+import IconButton from "../../../shared/ui/IconButton";
 import ListRow from "../../../shared/ui/ListRow";
-import { useJobOptions } from "../../jobs/api/useJobOptions";
+import ProgressBar from "../../../shared/ui/ProgressBar";
 
-/** Leads an admin through an empty organisation, and disappears once every step is done. */
+const allSteps = [
+  { key: "customer", icon: "storefront", screen: "CustomerEditor", importKind: "jobs" },
+  { key: "job", icon: "apartment", screen: "JobEditor", importKind: "jobs" },
+  { key: "person", icon: "person-add", screen: "PersonEditor", importKind: "people" },
+  { key: "shift", icon: "calendar-month", screen: "JobSchedule", importKind: "schedules" },
+  { key: "template", icon: "fact-check", screen: "TemplateList", importKind: null }
+] as const satisfies { key: SetupStep; icon: IconName; screen: ScreenName; importKind: ImportKind | null }[];
+
+const dismissalDraft = defineDraft<boolean>("setupChecklist", 1);
+
+/** Lists the set-up steps that remain, until there are none or the admin hides it on this device. */
 export default function SetupChecklist(): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const customers = useApiQuery(customerRoutes.listCustomerAccounts, { query: { limit: 1 } }).data?.items;
-  const people = useApiQuery(membershipRoutes.listMemberships, { query: { limit: 2 } }).data?.items;
-  const jobs = useJobOptions().query.data?.items;
-  if (!customers || !jobs || !people) return null;
+  const canSchedule = useHasAccess(scheduleRoutes.createShift.access);
+  const { value: isDismissed, saveDraft: setIsDismissed } = useDraft(dismissalDraft, "isDismissed", false);
+  const progress = useApiQuery(adminRoutes.getSetupProgress, isDismissed ? null : {}).data;
+  const steps = allSteps.filter(({ key }) => key !== "shift" || canSchedule);
+  const remainingSteps = steps.filter(({ key }) => progress?.[key] === false);
+  const [nextStep] = remainingSteps;
+  if (!nextStep) return null;
 
-  const steps = [
-    { key: "customer", icon: "storefront", screen: "CustomerEditor", isDone: customers.length > 0 },
-    { key: "job", icon: "apartment", screen: "JobEditor", isDone: jobs.length > 0 },
-    { key: "person", icon: "person-add", screen: "PersonEditor", isDone: people.length > 1 }
-  ] as const;
-  if (steps.every(({ isDone }) => isDone)) return null;
+  const { importKind } = nextStep;
+  const doneCount = steps.length - remainingSteps.length;
+  const progressText = t("admin.setup.progress", { doneCount, stepCount: steps.length });
   return (
-    <Card isLead title={t("admin.setup.title")} subtitle={t("admin.setup.subtitle")}>
-      {steps.map(({ key, icon, screen, isDone }) => (
+    <Card
+      isLead
+      title={t("admin.setup.title")}
+      subtitle={progressText}
+      accessory={
+        progress?.person && (
+          <IconButton icon="close" label={t("admin.setup.hide")} onPress={() => void setIsDismissed(true)} />
+        )
+      }
+    >
+      <ProgressBar label={progressText} fraction={doneCount / steps.length} />
+      {remainingSteps.map(({ key, icon, screen }) => (
         <ListRow
           key={key}
           isPlain
-          icon={isDone ? "check" : icon}
-          tone={isDone ? "success" : "accent"}
+          icon={icon}
           title={t(`admin.setup.${key}`)}
-          subtitle={t(isDone ? "common.done" : `admin.setup.${key}Hint`)}
+          subtitle={t(`admin.setup.${key}Hint`)}
           onPress={() => navigation.navigate(screen)}
         />
       ))}
+      {importKind && (
+        <Button
+          icon="upload-file"
+          label={t(`admin.setup.imports.${importKind}`)}
+          onPress={() => navigation.navigate("Import", { kind: importKind })}
+        />
+      )}
     </Card>
   );
 }

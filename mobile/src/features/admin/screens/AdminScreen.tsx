@@ -1,6 +1,18 @@
 import type { ReactNode } from "react";
-import HubScreen from "../../../shared/layout/HubScreen";
+import { useTranslate } from "../../../shared/i18n/translation";
+import Screen from "../../../shared/layout/Screen";
+import SlotGrid from "../../../shared/registry/SlotGrid";
+import { useMembership } from "../../../shared/session/useMembership";
+import PendingInvitationsCard from "../../imports/components/PendingInvitationsCard";
+import SetupChecklist from "../components/SetupChecklist";
 
 export default function AdminScreen(): ReactNode {
-  return <HubScreen tabKey="Admin" slot="admin" />;
+  const t = useTranslate();
+  return (
+    <Screen isWide title={t("common.tabs.Admin")} subtitle={useMembership().organisation.name}>
+      <SetupChecklist />
+      <PendingInvitationsCard />
+      <SlotGrid name="admin" />
+    </Screen>
+  );
 }

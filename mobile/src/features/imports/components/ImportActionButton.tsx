@@ -11,7 +11,7 @@ interface ImportActionButtonProps {
   onKindChange(kind: ImportKind): void;
 }
 
-/** The one action that leads on from the import's current step. */
+/** What leads on from the import's current step. */
 export default function ImportActionButton({
   spreadsheetImport,
   nextKind,
@@ -21,14 +21,17 @@ export default function ImportActionButton({
   const navigation = useAppNavigation();
   const { state, isPreviewing, isImporting, chooseFile, confirmImport } = spreadsheetImport;
   if (state.step === "imported") {
-    return nextKind ? (
-      <Button
-        variant="soft"
-        label={t("imports.next", { kind: t(`imports.kinds.${nextKind}.name`) })}
-        onPress={() => onKindChange(nextKind)}
-      />
-    ) : (
-      <Button variant="soft" label={t("common.done")} onPress={navigation.goBack} />
+    return (
+      <>
+        {nextKind && (
+          <Button
+            variant="soft"
+            label={t("imports.next", { kind: t(`imports.kinds.${nextKind}.name`) })}
+            onPress={() => onKindChange(nextKind)}
+          />
+        )}
+        <Button variant={nextKind ? "plain" : "soft"} label={t("common.done")} onPress={navigation.goBack} />
+      </>
     );
   }
 

@@ -30,6 +30,7 @@ export default function ImportWizard({ kind, kinds, onKindChange }: ImportWizard
     <Screen
       // Each step starts scrolled to its top.
       key={state.step}
+      isWide
       title={t("imports.title")}
       subtitle={t(`imports.kinds.${kind}.name`)}
       footer={

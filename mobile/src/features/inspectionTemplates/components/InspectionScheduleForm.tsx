@@ -4,10 +4,8 @@ import {
   type InspectionSchedule,
   inspectionScheduleInputSchema
 } from "@crewpost/core/inspectionTemplates/schemas";
-import { getLocalDate } from "@crewpost/core/time/zones";
 import type { ReactNode } from "react";
 import { useAction, useApiWrite } from "../../../shared/api/useApiWrite";
-import { useNow } from "../../../shared/device/useNow";
 import DateTimeField from "../../../shared/forms/DateTimeField";
 import FormField from "../../../shared/forms/FormField";
 import FormScreen from "../../../shared/forms/FormScreen";
@@ -17,7 +15,7 @@ import SelectField from "../../../shared/forms/SelectField";
 import { useFinishEditing } from "../../../shared/forms/useFinishEditing";
 import { useSchemaForm } from "../../../shared/forms/useSchemaForm";
 import { useTranslate } from "../../../shared/i18n/translation";
-import { useMembership } from "../../../shared/session/useMembership";
+import { useToday } from "../../../shared/session/useCurrentWeekStart";
 import Button from "../../../shared/ui/Button";
 import Card from "../../../shared/ui/Card";
 import { confirmAction } from "../../../shared/ui/confirmAction";
@@ -33,7 +31,7 @@ export default function InspectionScheduleForm({ schedule }: InspectionScheduleF
   const t = useTranslate();
   const sendWrite = useApiWrite();
   const finishEditing = useFinishEditing();
-  const today = getLocalDate(useNow(60_000), useMembership().organisation.timezone);
+  const today = useToday();
   const jobOptions = useJobOptions().options;
   const templateOptions =
     useTemplates().data?.items.map(({ id, name }) => ({ value: id, label: name })) ?? [];

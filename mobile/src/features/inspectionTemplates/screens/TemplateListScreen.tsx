@@ -18,6 +18,7 @@ export default function TemplateListScreen(): ReactNode {
   const [filterName, setFilterName] = useState<(typeof filterNames)[number]>("active");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const query = useTemplates(filterName === "archived");
+  const hasActiveTemplates = !!useTemplates().data?.items.length;
   return (
     <ListScreen
       title={t("inspectionTemplates.title")}
@@ -46,12 +47,14 @@ export default function TemplateListScreen(): ReactNode {
       }
       footer={<Button icon="add" label={t("inspectionTemplates.add")} onPress={() => setIsSheetOpen(true)} />}
     >
-      <ListRow
-        icon="event-repeat"
-        title={t("inspectionTemplates.schedule.title")}
-        subtitle={t("inspectionTemplates.schedule.subtitle")}
-        onPress={() => navigation.navigate("InspectionScheduleList")}
-      />
+      {hasActiveTemplates && (
+        <ListRow
+          icon="event-repeat"
+          title={t("inspectionTemplates.schedule.title")}
+          subtitle={t("inspectionTemplates.schedule.subtitle")}
+          onPress={() => navigation.navigate("InspectionScheduleList")}
+        />
+      )}
       <PillGroup
         label={t("inspectionTemplates.title")}
         options={filterNames.map((value) => ({

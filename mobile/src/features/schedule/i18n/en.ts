@@ -14,6 +14,7 @@ export const en = {
   emptyWeekHint: "Add a shift once, or let it repeat every week.",
   otherWeekHint: "Use the arrows to see another week.",
   noJobs: "No jobs to schedule",
+  addJobHint: "Every shift belongs to a job, so add one first.",
   noJobsHint: "An admin adds jobs and assigns them to you.",
   nextShifts: "Next shifts",
   noNextShifts: "No shifts in the next 7 days.",

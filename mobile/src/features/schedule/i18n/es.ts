@@ -16,6 +16,7 @@ export const es: typeof en = {
   emptyWeekHint: "Agrega un turno una vez o haz que se repita cada semana.",
   otherWeekHint: "Usa las flechas para ver otra semana.",
   noJobs: "No hay sitios que programar",
+  addJobHint: "Cada turno pertenece a un sitio, así que agrega uno primero.",
   noJobsHint: "Un administrador agrega los sitios y te los asigna.",
   nextShifts: "Próximos turnos",
   noNextShifts: "No hay turnos en los próximos 7 días.",
