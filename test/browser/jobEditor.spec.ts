@@ -40,7 +40,7 @@ test("an admin sets the pin from their position or a paste, and saves contacts, 
 
   await getButton(page, /^Union Station/).click();
   await getButton(page, "Add scheduled work").click();
-  await page.getByRole("radio", { name: "Every 3 months" }).click();
+  await selectOption(page, "How often", "Every 3 months");
   await fillFields(page, { Work: "Wax the lobby", "First date": "2099-01-20" });
   await getButton(page, "Save").click();
   await expect(getText(page, "Every 3 months · Next on Jan 20, 2099")).toBeVisible();

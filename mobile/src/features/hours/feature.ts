@@ -62,7 +62,7 @@ export const hoursFeature: AppFeature = {
       order: 30,
       access: timeManagerAccess,
       screen: "Timekeeping",
-      icon: "fact-check",
+      icon: "timelapse",
       titleKey: "hours.timekeeping.title",
       subtitleKey: "hours.timekeeping.subtitle"
     })

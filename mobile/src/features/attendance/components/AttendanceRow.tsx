@@ -10,6 +10,7 @@ import Badge from "../../../shared/ui/Badge";
 import type { IconName } from "../../../shared/ui/Icon";
 import ListRow from "../../../shared/ui/ListRow";
 import Text from "../../../shared/ui/Text";
+import WrapRow from "../../../shared/ui/WrapRow";
 import { useOpenShiftDetail } from "../../schedule/api/useOpenShiftDetail";
 import { describeRecordTimes } from "../i18n/describeAttendance";
 import CallButton from "./CallButton";
@@ -40,8 +41,23 @@ export default function AttendanceRow({ job, record, now, showsJob }: Attendance
   const { phone, shift, arrivedLate } = record.staffDetails ?? {};
   const name = record.name ?? t("schedule.openShift");
   const timesText = describeRecordTimes(record, job.timezone, now, t);
+  const isWide = useIsWideLayout();
+  const badges = (
+    <>
+      <Badge {...statusStyles[status]} label={t(`attendance.statuses.${status}`)} />
+      {arrivedLate && <Badge tone="warning" label={t("attendance.arrivedLate")} />}
+      {reliefName !== null && <Badge tone="accent" label={t("schedule.coveredBy", { name: reliefName })} />}
+    </>
+  );
   // A desktop cannot dial, so it shows the number.
-  const phoneText = useIsWideLayout() && phone ? formatPhone(phone) : "";
+  const wideColumns = (
+    <View className="flex-[1.4] flex-row items-center gap-3">
+      <View className="flex-1">
+        <WrapRow>{badges}</WrapRow>
+      </View>
+      {!!phone && <Text variant="caption">{formatPhone(phone)}</Text>}
+    </View>
+  );
   return (
     <View className="gap-2.5 border-t border-hairline pt-3">
       <View className="flex-row items-center gap-2">
@@ -50,20 +66,20 @@ export default function AttendanceRow({ job, record, now, showsJob }: Attendance
             isPlain
             title={name}
             subtitle={showsJob ? `${job.name}\n${timesText}` : timesText}
-            accessory={<Text variant="caption">{phoneText}</Text>}
+            accessory={isWide ? wideColumns : <View />}
             onPress={useOpenShiftDetail(shift?.id)}
           >
-            <Badge {...statusStyles[status]} label={t(`attendance.statuses.${status}`)} />
-            {arrivedLate && <Badge tone="warning" label={t("attendance.arrivedLate")} />}
-            {reliefName !== null && (
-              <Badge tone="accent" label={t("schedule.coveredBy", { name: reliefName })} />
-            )}
+            {!isWide && badges}
           </ListRow>
         </View>
-        <CallButton name={name} phone={phone} />
+        <View className={isWide ? "w-[44px]" : ""}>
+          <CallButton name={name} phone={phone} />
+        </View>
       </View>
       {shift && (status === "open" || isUnattended(record, now)) && (
-        <Slot name="shiftActions" shift={shift} />
+        <View className={isWide ? "self-start" : ""}>
+          <Slot name="shiftActions" shift={shift} />
+        </View>
       )}
     </View>
   );

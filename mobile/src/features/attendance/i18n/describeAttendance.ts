@@ -4,7 +4,7 @@ import { formatDate, formatTime, formatTimeRange, joinDetails } from "../../../s
 import type { Translate } from "../../../shared/i18n/translation";
 import type { LiveAttendance } from "../api/useAttendance";
 
-/** The scheduled times, with their date unless it is today, and below them the punched times. */
+/** The scheduled times, with their date unless it is today, and the punched times. */
 export function describeRecordTimes(
   { scheduled, clockedInAt, clockedOutAt }: AttendanceRecord,
   timeZone: string,
@@ -12,15 +12,12 @@ export function describeRecordTimes(
   t: Translate
 ): string {
   const date = getLocalDate(scheduled?.start ?? clockedInAt ?? now, timeZone);
-  const scheduleText = joinDetails(
+  return joinDetails(
     date !== getLocalDate(now, timeZone) && formatDate(date),
-    scheduled ? formatTimeRange(scheduled.start, scheduled.end, timeZone) : t("attendance.unscheduled")
-  );
-  const punchText = joinDetails(
+    scheduled ? formatTimeRange(scheduled.start, scheduled.end, timeZone) : t("attendance.unscheduled"),
     clockedInAt && t("attendance.clockedInAt", { time: formatTime(clockedInAt, timeZone) }),
     clockedOutAt && t("attendance.clockedOutAt", { time: formatTime(clockedOutAt, timeZone) })
   );
-  return punchText ? `${scheduleText}\n${punchText}` : scheduleText;
 }
 
 /** Counts are given only once every job is loaded. */

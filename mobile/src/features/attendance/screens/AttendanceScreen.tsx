@@ -16,6 +16,7 @@ export default function AttendanceScreen(): ReactNode {
   const attendance = useAttendance(jobId || undefined);
   return (
     <ListScreen
+      isWide
       title={t("attendance.title")}
       subtitle={describeHeadcount(attendance, t)}
       query={attendance.query}

@@ -17,6 +17,7 @@ export default function ComplianceScreen(): ReactNode {
   );
   return (
     <ListScreen
+      isWide
       title={t("compliance.title")}
       subtitle={t("compliance.subtitle")}
       query={query}

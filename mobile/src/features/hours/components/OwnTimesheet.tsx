@@ -11,6 +11,10 @@ import CorrectionCard from "./CorrectionCard";
 import HistoryCard from "./HistoryCard";
 import OwnDayCard from "./OwnDayCard";
 
+function renderCorrections(corrections: Timesheet["corrections"]): ReactNode {
+  return corrections.map((correction) => <CorrectionCard key={correction.id} correction={correction} />);
+}
+
 interface OwnTimesheetProps {
   timesheet: Timesheet;
 }
@@ -36,15 +40,14 @@ export default function OwnTimesheet({ timesheet }: OwnTimesheetProps): ReactNod
         </View>
         {rows.length > 0 && <Text variant="caption">{t("hours.own.correctHint")}</Text>}
       </Card>
-      {corrections.map((correction) => (
-        <CorrectionCard key={correction.id} correction={correction} />
-      ))}
+      {renderCorrections(corrections.filter(({ status }) => status === "pending"))}
       {rows.length === 0 && (
         <EmptyState icon="timelapse" title={t("hours.own.empty")} message={t("hours.own.emptyHint")} />
       )}
       {[...rowsByDate].map(([date, dayRows]) => (
         <OwnDayCard key={date} date={date} rows={dayRows} timesheet={timesheet} />
       ))}
+      {renderCorrections(corrections.filter(({ status }) => status !== "pending"))}
       <HistoryCard
         title={t("hours.history.ownTitle")}
         changes={history.filter(({ reason }) => reason !== null)}

@@ -5,6 +5,7 @@ import { useTranslate } from "../../../shared/i18n/translation";
 import GeofenceMap from "../../../shared/map/GeofenceMap";
 import { useIsWideLayout } from "../../../shared/theme/theme";
 import Button from "../../../shared/ui/Button";
+import { isPunchFlag } from "../i18n/describeTime";
 import PunchEvidence from "./PunchEvidence";
 import type { RowReviewProps } from "./rowReviewProps";
 
@@ -13,7 +14,9 @@ export default function RowEvidence({ day, row }: RowReviewProps): ReactNode {
   const t = useTranslate();
   const isWide = useIsWideLayout();
   const [isMapRequested, setIsMapRequested] = useState(false);
-  const [isExpanded, setIsExpanded] = useState(row.status === "exception");
+  const [isExpanded, setIsExpanded] = useState(
+    row.status === "exception" && (row.kind === "conflict" || row.exceptions.some(isPunchFlag))
+  );
   const job = day.jobs.find(({ id }) => id === row.jobId);
   const punches = day.punches.filter(({ id, entryId }) => (entryId ?? id) === row.id);
   if (!job || punches.length === 0) return null;

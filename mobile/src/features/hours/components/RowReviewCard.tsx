@@ -46,6 +46,9 @@ export default function RowReviewCard({ day, row }: RowReviewProps): ReactNode {
       )}
       <RowEvidence day={day} row={row} />
       {gapText !== null && <Text variant="label">{gapText}</Text>}
+      {row.kind === "entry" && row.paidUntil === null && (
+        <Text variant="caption">{t("hours.review.openEntryHint")}</Text>
+      )}
       {row.jobId ? (
         <Actions day={day} row={row} />
       ) : (

@@ -119,6 +119,7 @@ export const en = {
     approveWeek_other: "Approve the week's {{count}} clean entries",
     approved_one: "1 entry approved",
     approved_other: "{{count}} entries approved",
+    previousWeek: "Last week: {{count}} to review",
     noMatchesHint: "Try another day, job or name.",
     empty: { exception: "No exceptions", ready: "No clean entries to approve", all: "No hours this week" },
     emptyHints: {
@@ -131,6 +132,7 @@ export const en = {
     empty: "Nothing on this day",
     emptyHint: "Add an entry if this person worked.",
     otherJobHint: "Only the times show for jobs that are not yours.",
+    openEntryHint: "This entry can be approved once it has a clock-out.",
     ownTime: "Another supervisor or an admin reviews your own time.",
     approve: "Approve",
     void: "Void",

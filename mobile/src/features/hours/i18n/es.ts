@@ -127,6 +127,7 @@ export const es: typeof en = {
     approveWeek_other: "Aprobar semana: {{count}} en orden",
     approved_one: "1 registro aprobado",
     approved_other: "{{count}} registros aprobados",
+    previousWeek: "Semana pasada: {{count}} por revisar",
     noMatchesHint: "Prueba con otro día, sitio o nombre.",
     empty: { exception: "Sin excepciones", ready: "Nada por aprobar", all: "Sin horas esta semana" },
     emptyHints: {
@@ -139,6 +140,7 @@ export const es: typeof en = {
     empty: "Nada en este día",
     emptyHint: "Agrega un registro si esta persona trabajó.",
     otherJobHint: "De los sitios que no son tuyos solo se ven las horas.",
+    openEntryHint: "Este registro se podrá aprobar cuando tenga salida.",
     ownTime: "Otro supervisor o un administrador revisa tus propias horas.",
     approve: "Aprobar",
     void: "Anular",

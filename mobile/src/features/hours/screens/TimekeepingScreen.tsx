@@ -12,6 +12,7 @@ import IconButton from "../../../shared/ui/IconButton";
 import SearchField from "../../../shared/ui/SearchField";
 import WeekPicker from "../../../shared/ui/WeekPicker";
 import EmployeeWeekCard from "../components/EmployeeWeekCard";
+import PreviousWeekReminder from "../components/PreviousWeekReminder";
 import TimekeepingFilters, { type TimekeepingFilterValues } from "../components/TimekeepingFilters";
 import WeekApprovalFooter from "../components/WeekApprovalFooter";
 
@@ -64,7 +65,9 @@ export default function TimekeepingScreen(): ReactNode {
             icon={view === "all" ? "timelapse" : "task-alt"}
             title={t(`hours.timekeeping.empty.${view}`)}
             message={t(`hours.timekeeping.emptyHints.${view}`)}
-          />
+          >
+            <PreviousWeekReminder weekStart={weekStart} onSelectWeek={changeWeek} />
+          </EmptyState>
         )
       }
       footer={summary && <WeekApprovalFooter weekStart={weekStart} jobId={jobId} summary={summary} />}

@@ -1,14 +1,13 @@
 import { hoursRoutes } from "@crewpost/core/hours/routes";
 import { canManageTimeOf } from "@crewpost/core/hours/timeRecords";
-import { getLocalDate } from "@crewpost/core/time/zones";
 import type { ReactNode } from "react";
 import { useApiQuery } from "../../../shared/api/useApiQuery";
-import { useNow } from "../../../shared/device/useNow";
 import { formatDate } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import QueryScreen from "../../../shared/layout/QueryScreen";
 import Screen from "../../../shared/layout/Screen";
 import { useAppNavigation, useScreenParams } from "../../../shared/registry/navigation";
+import { useToday } from "../../../shared/session/useCurrentWeekStart";
 import { useMembership } from "../../../shared/session/useMembership";
 import EmptyState from "../../../shared/ui/EmptyState";
 import IconButton from "../../../shared/ui/IconButton";
@@ -22,7 +21,7 @@ export default function TimesheetDayScreen(): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const membership = useMembership();
-  const today = getLocalDate(useNow(), membership.organisation.timezone);
+  const today = useToday();
   const { employeeId, date = today } = useScreenParams<"TimesheetDay">();
   const query = useApiQuery(hoursRoutes.getTimesheetDay, { params: { employeeId }, query: { date } });
   const canManage = canManageTimeOf(membership, employeeId);

@@ -1,16 +1,14 @@
 import { membershipRoutes } from "@crewpost/core/memberships/routes";
 import { type ReactNode, useState } from "react";
 import { usePagedList } from "../../../shared/api/useApiQuery";
-import { joinDetails } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import ListScreen from "../../../shared/layout/ListScreen";
 import { useAppNavigation } from "../../../shared/registry/navigation";
 import Button from "../../../shared/ui/Button";
 import EmptyState from "../../../shared/ui/EmptyState";
-import ListRow from "../../../shared/ui/ListRow";
 import PillGroup from "../../../shared/ui/PillGroup";
 import SearchField from "../../../shared/ui/SearchField";
-import MembershipBadge from "../components/MembershipBadge";
+import PersonRow from "../components/PersonRow";
 
 const filters = {
   active: { active: true },
@@ -35,22 +33,12 @@ export default function PersonListScreen(): ReactNode {
   }));
   return (
     <ListScreen
+      isWide
       title={t("memberships.title")}
       subtitle={t("memberships.subtitle")}
       query={query}
       items={query.data?.items}
-      renderItem={(person) => (
-        <ListRow
-          icon={person.role === "customer" ? "storefront" : "person"}
-          title={person.name}
-          subtitle={joinDetails(
-            t(`common.roles.${person.role}`),
-            person.employeeNumber && `#${person.employeeNumber}`
-          )}
-          accessory={!(person.active && person.openedAt) && <MembershipBadge membership={person} />}
-          onPress={() => navigation.navigate("PersonEditor", { membershipId: person.id })}
-        />
-      )}
+      renderItem={(person) => <PersonRow person={person} />}
       emptyState={
         <EmptyState
           icon="person-search"

@@ -11,7 +11,7 @@ import { useAction, useApiWrite } from "../../../shared/api/useApiWrite";
 import DateTimeField from "../../../shared/forms/DateTimeField";
 import FormField from "../../../shared/forms/FormField";
 import FormScreen from "../../../shared/forms/FormScreen";
-import PillField from "../../../shared/forms/PillField";
+import SelectField from "../../../shared/forms/SelectField";
 import TextField from "../../../shared/forms/TextField";
 import { useFinishEditing } from "../../../shared/forms/useFinishEditing";
 import { useSchemaForm } from "../../../shared/forms/useSchemaForm";
@@ -72,7 +72,7 @@ export default function ScheduledWorkForm({ job, work }: ScheduledWorkFormProps)
         <FormField
           form={form}
           name="frequency"
-          component={PillField}
+          component={SelectField}
           label={t("scheduledWork.editor.frequency")}
           options={workFrequencies.map((value) => ({
             value,
