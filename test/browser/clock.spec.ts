@@ -270,3 +270,25 @@ test("with the phone's storage full, the app says that the punch was not saved",
   await expect(getText(page, "Not clocked in")).toBeVisible();
   expect(await listPunches(employee)).toEqual([]);
 });
+
+test("a punch is sent without waiting for its fix when the phone is locked", async ({
+  employee,
+  openApp
+}) => {
+  const { page } = await openApp({ actor: employee });
+  await expect(getText(page, "On site")).toBeVisible();
+  await suspendGeolocation(page);
+  // A locked phone never fires the 10-second timeout.
+  await page.evaluate(() => {
+    const setRealTimeout = window.setTimeout;
+    window.setTimeout = (callback, delayMs, ...rest) =>
+      delayMs === 10_000 ? 0 : setRealTimeout(callback, delayMs, ...rest);
+  });
+  await getButton(page, "Clock In").click();
+  await expect(getText(page, "Queued")).toBeVisible();
+  await page.evaluate(() => {
+    Object.defineProperty(document, "visibilityState", { value: "hidden" });
+    document.dispatchEvent(new Event("visibilitychange"));
+  });
+  await expectPunches(employee, [{ type: "in", locationError: "timeout" }]);
+});

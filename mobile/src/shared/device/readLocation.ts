@@ -1,4 +1,5 @@
 import type { LocationReading } from "@crewpost/core/location/geofence";
+import { AppState } from "react-native";
 import { waitForDelay } from "../utils/waitForDelay";
 
 export const locationTimeoutMs = 10_000;
@@ -31,16 +32,12 @@ interface ReadOptions {
 
 async function readFreshFix(
   source: LocationSource,
-  { requestsPermission, clockOffsetSeconds }: ReadOptions
+  clockOffsetSeconds: number,
+  deadlineMs: number
 ): Promise<LocationReading> {
-  const deadlineMs = Date.now() + locationTimeoutMs;
-  let permission = await source.getPermission();
-  if (permission === "requestable" && requestsPermission) permission = await source.requestPermission();
-  if (permission !== "granted") return { locationError: "permission_denied" };
-
   for (;;) {
     const { timestampMs, ...reading } = await source.getFix();
-    // Timers stop in the background, so a fix can arrive long after the tap and somewhere else.
+    // A fix that arrives after the deadline may be from somewhere else.
     if (Date.now() > deadlineMs) return { locationError: "timeout" };
     const ageMs = Date.now() - timestampMs;
     if (Math.min(ageMs, Math.abs(ageMs + clockOffsetSeconds * 1000)) <= maxFixAgeMs) return reading;
@@ -49,11 +46,35 @@ async function readFreshFix(
 }
 
 /** Resolves within 10 seconds with a fresh position or the reason that there is none. Never rejects. */
-export function readLocation(source: LocationSource, options: ReadOptions): Promise<LocationReading> {
+export async function readLocation(
+  source: LocationSource,
+  { requestsPermission, clockOffsetSeconds }: ReadOptions
+): Promise<LocationReading> {
+  const deadlineMs = Date.now() + locationTimeoutMs;
+  let hasPermission = false;
+
+  async function readPermittedFix(): Promise<LocationReading> {
+    let permission = await source.getPermission();
+    if (permission === "requestable" && requestsPermission) permission = await source.requestPermission();
+    hasPermission = permission === "granted";
+    return hasPermission
+      ? readFreshFix(source, clockOffsetSeconds, deadlineMs)
+      : { locationError: "permission_denied" };
+  }
+
   return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve({ locationError: "timeout" }), locationTimeoutMs);
-    void readFreshFix(source, options)
-      .then(resolve, () => resolve({ locationError: "location_off" }))
-      .finally(() => clearTimeout(timer));
+    const timer = setTimeout(() => finishReading({ locationError: "timeout" }), locationTimeoutMs);
+    // Timers stop in the background, where a punch would wait for its fix until the app is next opened.
+    // Android's permission prompt also counts as the background, so this applies only after it.
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "background" && hasPermission) finishReading({ locationError: "timeout" });
+    });
+
+    function finishReading(reading: LocationReading): void {
+      clearTimeout(timer);
+      subscription.remove();
+      resolve(reading);
+    }
+    readPermittedFix().then(finishReading, () => finishReading({ locationError: "location_off" }));
   });
 }
