@@ -62,7 +62,7 @@ export const instructionsFeature: AppFeature = {
   ],
   sections: [
     defineSection("today", {
-      order: 15,
+      order: 5,
       access: clockRoutes.getClockStatus.access,
       component: CurrentJobInstructionsLink
     }),

@@ -16,6 +16,8 @@ interface NoticeProps extends PropsWithChildren {
   text: string;
   tone?: Tone;
   icon?: IconName;
+  /** For a notice that stays on screen: two lines of text are no higher than one. */
+  isCompact?: boolean;
 }
 
 /** A tinted message. `children` is an action at its right, usually a small plain button. */
@@ -23,6 +25,7 @@ export default function Notice({
   text,
   tone = "accent",
   icon = defaultIcons[tone],
+  isCompact,
   children
 }: NoticeProps): ReactNode {
   const { foreground, backgroundClass } = tones[tone];
@@ -32,7 +35,11 @@ export default function Notice({
       className={`min-h-target flex-row items-center gap-2 rounded-control pl-3 ${children ? "" : "pr-3"} ${backgroundClass}`}
     >
       <Icon name={icon} color={foreground} size={20} />
-      <Text variant="label" color={foreground} className="flex-1 py-2.5">
+      <Text
+        variant={isCompact ? "badge" : "label"}
+        color={foreground}
+        className={`flex-1 ${isCompact ? "py-1.5" : "py-2.5"}`}
+      >
         {text}
       </Text>
       {children}

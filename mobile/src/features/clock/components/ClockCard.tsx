@@ -24,7 +24,16 @@ export default function ClockCard({
   if (!job) return <Card title={t("clock.noJobs")} subtitle={t("clock.noJobsHint")} />;
 
   const position = getCoordinates(location.reading);
-  const canChangeJob = state.kind !== "working" && availableJobs.length > 1;
+  const changeJobButton = state.kind !== "working" && availableJobs.length > 1 && (
+    <Button
+      variant="plain"
+      size="small"
+      className="-mx-3 -my-2 max-w-[60%] self-start"
+      icon="swap-horiz"
+      label={t("clock.changeJob")}
+      onPress={() => setIsPickerOpen(true)}
+    />
+  );
   return (
     <Card
       isLead
@@ -34,24 +43,13 @@ export default function ClockCard({
           ? undefined
           : t("clock.since", { time: formatTime(state.lastPunch.at, job.timezone) })
       }
-      accessory={
-        canChangeJob && (
-          <Button
-            variant="plain"
-            size="small"
-            className="-my-2 -mr-2 max-w-[50%]"
-            icon="swap-horiz"
-            label={t("clock.changeJob")}
-            onPress={() => setIsPickerOpen(true)}
-          />
-        )
-      }
+      accessory={state.kind === "clocked_out" ? changeJobButton : <ElapsedTimer since={state.lastPunch.at} />}
     >
-      {state.kind !== "clocked_out" && <ElapsedTimer since={state.lastPunch.at} />}
       <View className="gap-0.5">
         <Text variant="figure">{job.name}</Text>
         <Text variant="caption">{job.address}</Text>
       </View>
+      {state.kind !== "clocked_out" && changeJobButton}
       <LocationStatus job={job} location={location} />
       {isPickerOpen && (
         <OptionSheet

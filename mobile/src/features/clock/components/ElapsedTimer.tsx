@@ -13,7 +13,7 @@ export default function ElapsedTimer({ since }: ElapsedTimerProps): ReactNode {
     String(value).padStart(2, "0")
   );
   return (
-    <Text role="timer" variant="display" color="accent-strong" style={{ fontVariant: ["tabular-nums"] }}>
+    <Text role="timer" variant="figure" color="accent-strong" style={{ fontVariant: ["tabular-nums"] }}>
       {[Math.floor(totalSeconds / 3600), ...minutesAndSeconds].join(":")}
     </Text>
   );

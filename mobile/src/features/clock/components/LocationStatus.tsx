@@ -10,7 +10,7 @@ import Text from "../../../shared/ui/Text";
 import { describeLocationProblem } from "../i18n/describeLocationProblem";
 import PresenceBadge from "./PresenceBadge";
 
-const panelClass = "items-start gap-2 rounded-control bg-card p-3";
+const panelClass = "gap-2 rounded-control bg-card";
 
 interface LocationStatusProps {
   job: ClockJob;
@@ -25,7 +25,7 @@ export default function LocationStatus({
   const t = useTranslate();
   if (permission === "requestable") {
     return (
-      <View className={panelClass}>
+      <View className={`items-start p-3 ${panelClass}`}>
         <Text variant="label">{t("clock.permission.title")}</Text>
         <Text variant="caption">{t("clock.permission.explanation")}</Text>
         <Button
@@ -49,7 +49,9 @@ export default function LocationStatus({
       ]
     : [t("clock.presence.distance", { distance: formatDistance(result?.distanceMeters ?? 0) })];
   return (
-    <View className={panelClass}>
+    <View
+      className={`${result?.flags.length ? "items-start p-3" : "flex-row flex-wrap items-center p-1.5"} ${panelClass}`}
+    >
       <PresenceBadge result={result} />
       {result && <Text variant="caption">{sentences.filter(Boolean).join(" ")}</Text>}
       {permission === "blocked" && !isBlockedOnWeb && (

@@ -4,12 +4,12 @@ export const es: typeof en = {
   actions: {
     clockIn: "Marcar entrada",
     clockOut: "Marcar salida",
-    takeBreak: "Tomar descanso",
+    takeBreak: "Descansar",
     travel: "Ir a otro sitio",
     resume: "Volver al trabajo"
   },
   states: {
-    clocked_out: "Sin marcar entrada",
+    clocked_out: "Sin entrada",
     working: "Entrada marcada",
     break: "En descanso",
     travel: "En traslado"
@@ -38,7 +38,7 @@ export const es: typeof en = {
     on_site: "En el sitio",
     off_site: "Fuera del sitio, a {{distance}}",
     unverified: "Ubicación sin verificar",
-    distance: "A {{distance}} del punto del sitio.",
+    distance: "A {{distance}} del marcador.",
     stillCounts: "Tu marcación cuenta igual. Tu supervisor la revisará."
   },
   locationReasons: {

@@ -26,6 +26,7 @@ export default function ConnectionBanner(): ReactNode {
     <>
       {!(hasNetwork && isApiReachable) && (
         <Notice
+          isCompact
           tone="warning"
           icon="cloud-off"
           text={
@@ -44,7 +45,7 @@ export default function ConnectionBanner(): ReactNode {
         </Notice>
       )}
       {refusedCount > 0 && !isOnUnsentScreen && (
-        <Notice tone="danger" text={t("sync.refused", { count: refusedCount })}>
+        <Notice isCompact tone="danger" text={t("sync.refused", { count: refusedCount })}>
           <Button
             variant="plain"
             size="small"

@@ -1,10 +1,10 @@
 import type { en } from "./en";
 
 export const es: typeof en = {
-  offline: "Sin conexión.",
-  unreachable: "No hay conexión con Crewpost.",
-  waiting_one: "{{count}} registro guardado en el teléfono.",
-  waiting_other: "{{count}} registros guardados en el teléfono.",
+  offline: "Sin señal.",
+  unreachable: "Sin conexión.",
+  waiting_one: "{{count}} guardado en el teléfono.",
+  waiting_other: "{{count}} guardados en el teléfono.",
   refused_one: "{{count}} registro no fue aceptado.",
   refused_other: "{{count}} registros no fueron aceptados.",
   review: "Revisar",
