@@ -10,7 +10,8 @@ const literalInput = { autoCapitalize: "none", autoCorrect: false } as const;
 const inputPropsByKind = {
   text: {},
   name: { autoCapitalize: "words", autoCorrect: false },
-  multiline: { multiline: true, textAlignVertical: "top" },
+  // iOS does not scroll a self-scrolling input above the keyboard.
+  multiline: { multiline: true, scrollEnabled: false, textAlignVertical: "top" },
   identifier: literalInput,
   email: { ...literalInput, inputMode: "email", autoComplete: "email" },
   phone: { inputMode: "tel", autoComplete: "tel" },
@@ -68,7 +69,7 @@ export default function TextField({
           onBlur={() => setIsFocused(false)}
           secureTextEntry={isPassword && !isRevealed}
           placeholderTextColor={colors.muted}
-          className={`${getControlClass(!!error, isFocused)} py-3 font-regular text-[16px] text-main web:outline-accent ${kind === "multiline" ? (isTall ? "h-52" : "h-28") : ""} ${isPassword ? "pr-14" : ""}`}
+          className={`${getControlClass(!!error, isFocused)} py-3 font-regular text-[16px] text-main web:outline-accent ${kind === "multiline" ? (isTall ? "min-h-52" : "min-h-28") : ""} ${isPassword ? "pr-14" : ""}`}
         />
         {isPassword && (
           <View className="absolute right-1">
