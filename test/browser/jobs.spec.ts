@@ -127,3 +127,30 @@ test("an admin searches and sorts 1,200 jobs after a restart without the API", a
   await expect(getText(page, "41.88, -87.63")).toBeVisible();
   await expect(getText(page, "This needs a connection")).toBeVisible();
 });
+
+test("on a small phone, an inspector's few jobs come before the Quality card", async ({
+  organisation,
+  openApp
+}) => {
+  const job = await organisation.createJob();
+  const actor = await organisation.createMember("employee", {
+    grants: ["jobs.view", "inspections.perform"],
+    jobIds: [job.id]
+  });
+  const { page } = await openApp({ actor, path: "jobs", viewport: { width: 320, height: 568 } });
+  await expect(getButton(page, /^Test Tower/)).toBeInViewport({ ratio: 1 });
+  const jobBox = await getButton(page, /^Test Tower/).boundingBox();
+  expect((await getButton(page, "Inspect").boundingBox()).y).toBeGreaterThan(jobBox.y);
+});
+
+test("a member without a job is told so in place of a form that cannot be submitted", async ({
+  organisation,
+  openApp
+}) => {
+  const { page } = await openApp({ actor: await organisation.createMember("employee"), path: "tickets" });
+  await getButton(page, "New ticket").click();
+  await expect(
+    getText(page, "You need a job for this. Ask Test Contractor to add you to one.")
+  ).toBeVisible();
+  await expect(getButton(page, "Save")).toBeHidden();
+});

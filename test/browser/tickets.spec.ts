@@ -82,6 +82,9 @@ test("acceptance 6: the customer signs a completed ticket from Site, and it beco
   await getButton(page, "Back").click();
   await expect(page.getByRole("tab", { name: "Site" })).toBeVisible();
   await expect(getText(page, "Needs your signature")).toBeHidden();
+  await getButton(page, /^Tickets/).click();
+  await getButton(page, /Strip and wax.*Signed/).click();
+  await expect(getText(page, "A signed ticket cannot be changed.")).toBeVisible();
 
   await expect(getText(employeePage, "Signed")).toBeVisible();
   await expect(getCheckbox(employeePage, "Mop")).toBeDisabled();

@@ -1,7 +1,13 @@
 import { requestRoutes } from "@crewpost/core/requests/routes";
-import { ticketPricingAccess, ticketStaffAccess, ticketWorkAccess } from "@crewpost/core/tickets/permissions";
+import {
+  ticketCustomerAccess,
+  ticketPricingAccess,
+  ticketStaffAccess,
+  ticketWorkAccess
+} from "@crewpost/core/tickets/permissions";
 import { ticketRoutes } from "@crewpost/core/tickets/routes";
 import type { AppFeature } from "../../shared/registry/appFeature";
+import { defineMenuLink } from "../../shared/registry/defineMenuLink";
 import { defineSection } from "../../shared/registry/sections";
 import { ticketCreateWrite, ticketEditWrite, ticketReducers, ticketSignWrite } from "./api/ticketWrites";
 import JobTicketsCard from "./components/JobTicketsCard";
@@ -23,7 +29,7 @@ declare module "../../shared/i18n/translation" {
 
 declare module "../../shared/registry/navigation" {
   interface ScreenParams {
-    TicketList: { jobId?: string };
+    TicketList: { jobId?: string } | undefined;
     NewTicket: { jobId?: string } | undefined;
     NewBillableTicket: { jobId?: string } | undefined;
     Ticket: { ticketId: string };
@@ -46,8 +52,8 @@ export const ticketsFeature: AppFeature = {
   screens: [
     {
       name: "TicketList",
-      path: "jobs/:jobId/tickets",
-      access: ticketStaffAccess,
+      path: "tickets/list",
+      access: listTickets.access,
       component: TicketListScreen
     },
     { name: "NewTicket", path: "tickets/new", access: ticketWorkAccess, component: NewTicketScreen },
@@ -71,7 +77,17 @@ export const ticketsFeature: AppFeature = {
       component: TicketSignatureScreen
     }
   ],
-  sections: [defineSection("jobDetail", { order: 50, access: ticketStaffAccess, component: JobTicketsCard })],
+  sections: [
+    defineSection("jobDetail", { order: 50, access: ticketStaffAccess, component: JobTicketsCard }),
+    defineMenuLink("siteLinks", {
+      order: 10,
+      access: ticketCustomerAccess,
+      screen: "TicketList",
+      icon: "assignment",
+      titleKey: "common.tabs.Tickets",
+      subtitleKey: "tickets.customerLinkHint"
+    })
+  ],
   queuedWrites: [ticketCreateWrite, ticketEditWrite, ticketSignWrite],
   queueReducers: ticketReducers,
   backgroundTasks: [{ access: listTickets.access, component: TicketPrefetch }]

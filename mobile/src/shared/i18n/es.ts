@@ -13,8 +13,7 @@ export const es: typeof en = {
   search: "Buscar",
   loading: "Cargando",
   choose: "Elegir",
-  change: "Cambiar",
-  all: "Todos",
+  all: "Todas",
   queued: "En cola",
   optionalLabel: "{{label}} (opcional)",
   selectedCount: "{{count}} seleccionados",
@@ -25,6 +24,9 @@ export const es: typeof en = {
   noMatchesHint: "Revisa la ortografía o usa menos palabras.",
   noOptions: "Todavía no hay nada para elegir.",
   loadFailed: "No se pudo cargar",
+  updates: "Tus novedades",
+  updatesHint: "Aquí aparecen los mensajes de {{contractor}} y todo lo que requiera tu atención.",
+  showAll: "Ver todo ({{rowCount}})",
   needsConnection: "Esto necesita conexión",
   unavailable: "No disponible",
   lastUpdated: "Actualizado el {{time}}",
@@ -66,7 +68,7 @@ export const es: typeof en = {
   },
   errors: {
     unknown: "Algo salió mal. Inténtalo de nuevo.",
-    network: "No se pudo conectar con Crewpost. Revisa tu conexión e inténtalo de nuevo.",
+    network: "Crewpost no respondió. Revisa tu conexión o inténtalo de nuevo en un momento.",
     storage_full:
       "No se guardó: el almacenamiento del teléfono está lleno. Libera espacio e inténtalo de nuevo.",
     forbidden: "No habilitado por tu empleador/contratista.",

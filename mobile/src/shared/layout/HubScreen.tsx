@@ -7,7 +7,7 @@ import Screen from "./Screen";
 
 interface HubScreenProps {
   tabKey: TabKey;
-  slot: "admin" | "people" | "jobs" | "tickets" | "site";
+  slot: "admin" | "people" | "jobs";
 }
 
 /** A tab that consists of other features' sections. */

@@ -13,6 +13,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   items: readonly Item[] | undefined;
   renderItem(item: Item): ReactNode;
   emptyState: ReactNode;
+  /** Scrolls below the last item. */
+  listFooter?: ReactNode;
 }
 
 /** A screen with a long, recycled list. `children` scroll above it. */
@@ -21,6 +23,7 @@ export default function ListScreen<Item extends { id: string }>({
   items = [],
   renderItem,
   emptyState,
+  listFooter,
   children,
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
@@ -48,6 +51,9 @@ export default function ListScreen<Item extends { id: string }>({
               {children}
               <QueryView query={query}>{() => items.length === 0 && emptyState}</QueryView>
             </View>
+          }
+          ListFooterComponent={
+            listFooter ? <View className={`gap-3.5 pt-3.5 ${columnClass}`}>{listFooter}</View> : null
           }
         />
       </Activity>

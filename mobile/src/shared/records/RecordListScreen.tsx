@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from "react";
-import { ScrollView } from "react-native";
 import { useTranslate } from "../i18n/translation";
 import ListScreen from "../layout/ListScreen";
 import type { ScreenFrameProps } from "../layout/ScreenFrame";
 import { useMembership } from "../session/useMembership";
-import PillGroup from "../ui/PillGroup";
+import FilterBar from "../ui/FilterBar";
 import type { JobRecord, RecordCollection } from "./recordCollection";
 import { useRecordList } from "./useRecords";
 
@@ -12,6 +11,8 @@ interface RecordListScreenProps<Item extends JobRecord> extends Omit<ScreenFrame
   collection: RecordCollection<Item>;
   jobId: string | undefined;
   filterLabel: string;
+  /** The statuses that the filter offers. Defaults to all of the collection's. */
+  statuses?: readonly Item["status"][];
   getStatusLabel(status: Item["status"]): string;
   renderItem(record: Item): ReactNode;
   renderEmptyState(isFiltered: boolean): ReactNode;
@@ -22,6 +23,7 @@ export default function RecordListScreen<Item extends JobRecord>({
   collection,
   jobId,
   filterLabel,
+  statuses = collection.statuses,
   getStatusLabel,
   renderEmptyState,
   children,
@@ -33,7 +35,7 @@ export default function RecordListScreen<Item extends JobRecord>({
   const query = useRecordList(collection, { jobId, status: status || undefined });
   const filterOptions = [
     { value: "", label: t("common.all") },
-    ...collection.statuses.map((value) => ({ value, label: getStatusLabel(value) }))
+    ...statuses.map((value) => ({ value, label: getStatusLabel(value) }))
   ];
   return (
     <ListScreen
@@ -44,14 +46,8 @@ export default function RecordListScreen<Item extends JobRecord>({
       emptyState={renderEmptyState(status !== "")}
     >
       {children}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        className="-mx-4"
-        contentContainerClassName="px-4"
-      >
-        <PillGroup label={filterLabel} options={filterOptions} value={status} onChange={setStatus} />
-      </ScrollView>
+
+      <FilterBar label={filterLabel} options={filterOptions} value={status} onChange={setStatus} />
     </ListScreen>
   );
 }

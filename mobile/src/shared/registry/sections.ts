@@ -15,7 +15,6 @@ export interface SlotProps {
   jobs: object;
   /** Plain rows inside the Quality card. */
   quality: object;
-  tickets: object;
   people: object;
   admin: object;
   me: object;
@@ -23,6 +22,8 @@ export interface SlotProps {
   privacy: object;
   /** At the top of a customer's Site tab. */
   site: object;
+  /** On the Site tab, between today's staff and the site's details. */
+  siteLinks: object;
   /** On the screen that follows a clock-in. */
   currentShift: { jobId: string };
   jobDetail: { job: Job };

@@ -5,7 +5,7 @@ import Text from "./Text";
 
 export const cardClass = "rounded-card border border-hairline bg-card";
 
-interface CardProps extends PropsWithChildren {
+export interface CardProps extends PropsWithChildren {
   title?: string;
   subtitle?: string;
   /** Shown at the right of the title. */

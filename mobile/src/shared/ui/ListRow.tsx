@@ -39,7 +39,12 @@ export default function ListRow({
         {!!subtitle && <Text variant="caption">{subtitle}</Text>}
         {!!children && <View className="flex-row flex-wrap gap-1.5 pt-1">{children}</View>}
       </View>
-      {accessory || (onPress && <Icon name="chevron-right" />)}
+      {accessory ||
+        (onPress && (
+          <View className="-mx-2">
+            <Icon name="chevron-right" />
+          </View>
+        ))}
     </>
   );
   return onPress ? (

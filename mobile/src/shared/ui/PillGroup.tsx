@@ -9,7 +9,7 @@ export interface Option<Value> {
   description?: string;
 }
 
-interface PillGroupProps<Value> {
+export interface PillGroupProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly Option<Value>[];

@@ -37,6 +37,7 @@ export const en = {
     switch: "Switch organisation"
   },
   account: "Account",
+  details: "Contact and sign-in",
   contact: {
     title: "Contact details",
     hint: "Your supervisors and the office use these to reach you.",

@@ -47,6 +47,7 @@ export const es: typeof en = {
     switch: "Cambiar de organización"
   },
   account: "Cuenta",
+  details: "Contacto y acceso",
   contact: {
     title: "Datos de contacto",
     hint: "Tus supervisores y la oficina los usan para comunicarse contigo.",

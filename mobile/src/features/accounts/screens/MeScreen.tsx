@@ -32,7 +32,7 @@ export default function MeScreen(): ReactNode {
         subtitle={joinDetails(t(`common.roles.${role}`), employeeNumber && `#${employeeNumber}`)}
       />
       <Slot name="me" />
-      <Card title={t("accounts.account")}>
+      <Card title={t("accounts.details")}>
         <ListRow
           isPlain
           icon="contact-phone"

@@ -9,7 +9,7 @@ export const es: typeof en = {
     resume: "Volver al trabajo"
   },
   states: {
-    clocked_out: "Sin entrada",
+    clocked_out: "Fuera de turno",
     working: "Entrada marcada",
     break: "En descanso",
     travel: "En traslado"

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { usePagedList } from "../../../shared/api/useApiQuery";
 import { useTranslate } from "../../../shared/i18n/translation";
 import { useScreenParams } from "../../../shared/registry/navigation";
-import PillGroup from "../../../shared/ui/PillGroup";
+import FilterBar from "../../../shared/ui/FilterBar";
 import { useJobOptions } from "../../jobs/api/useJobOptions";
 import DeficiencyListLayout from "../components/DeficiencyListLayout";
 
@@ -21,7 +21,7 @@ export default function DeficiencyListScreen(): ReactNode {
       emptyTitle={t(`deficiencies.filters.${filter}.empty`)}
       query={query}
     >
-      <PillGroup
+      <FilterBar
         label={t("deficiencies.title")}
         options={deficiencyFilters.map((value) => ({
           value,

@@ -1,74 +1,15 @@
-import { isTemplateForJob } from "@crewpost/core/inspectionTemplates/templateRules";
-import { type ReactNode, useState } from "react";
-import SelectField from "../../../shared/forms/SelectField";
+import type { ReactNode } from "react";
 import { useTranslate } from "../../../shared/i18n/translation";
-import ListScreen from "../../../shared/layout/ListScreen";
-import { useDrafts } from "../../../shared/offline/useDraft";
-import { useAppNavigation, useScreenParams } from "../../../shared/registry/navigation";
-import Badge from "../../../shared/ui/Badge";
-import Card from "../../../shared/ui/Card";
-import EmptyState from "../../../shared/ui/EmptyState";
-import ListRow from "../../../shared/ui/ListRow";
-import { useInspectionSchedules } from "../../inspectionTemplates/api/useInspectionSchedules";
-import { useTemplates } from "../../inspectionTemplates/api/useTemplates";
-import DueBadge from "../../inspectionTemplates/components/DueBadge";
-import { useJobOptions } from "../../jobs/api/useJobOptions";
-import { getDraftId, inspectionDraftDefinition } from "../api/inspectionDrafts";
+import { useScreenParams } from "../../../shared/registry/navigation";
+import JobOptionsGate from "../../jobs/components/JobOptionsGate";
+import TemplatePicker from "../components/TemplatePicker";
 
 export default function StartInspectionScreen(): ReactNode {
   const t = useTranslate();
-  const navigation = useAppNavigation();
-  const jobOptions = useJobOptions().options;
-  const [selectedJobId, setSelectedJobId] = useState(useScreenParams<"StartInspection">().jobId);
-  const jobId = jobOptions.find(({ id }) => id === selectedJobId || jobOptions.length === 1)?.id ?? "";
-  const query = useTemplates();
-  const schedule = useInspectionSchedules().data?.items.find((candidate) => candidate.jobId === jobId);
-  const draftIds = useDrafts(inspectionDraftDefinition).map(({ id }) => id);
+  const { jobId } = useScreenParams<"StartInspection">();
   return (
-    <ListScreen
-      title={t("inspections.start.title")}
-      subtitle={t("inspections.start.subtitle")}
-      query={query}
-      items={jobId ? query.data?.items.filter((template) => isTemplateForJob(template, jobId)) : []}
-      renderItem={({ id: templateId, name, items }) => {
-        const hasDraft = draftIds.includes(getDraftId(jobId, templateId));
-        return (
-          <ListRow
-            icon="fact-check"
-            title={name}
-            subtitle={t("inspectionTemplates.itemCount", { count: items.length })}
-            onPress={() => navigation.replace("InspectionRunner", { jobId, templateId })}
-          >
-            {hasDraft ? (
-              <Badge tone="accent" icon="edit" label={t("inspections.start.resume")} />
-            ) : (
-              schedule?.templateId === templateId && (
-                <DueBadge dueDate={schedule.dueDate} timeZone={schedule.timezone} />
-              )
-            )}
-          </ListRow>
-        );
-      }}
-      emptyState={
-        jobId ? (
-          <EmptyState
-            icon="fact-check"
-            title={t("inspections.start.noTemplates")}
-            message={t("inspections.start.noTemplatesHint")}
-          />
-        ) : (
-          <EmptyState icon="apartment" title={t("inspections.start.chooseJob")} />
-        )
-      }
-    >
-      <Card>
-        <SelectField
-          label={t("inspections.job")}
-          options={jobOptions}
-          value={jobId}
-          onChange={setSelectedJobId}
-        />
-      </Card>
-    </ListScreen>
+    <JobOptionsGate title={t("inspections.start.title")} preferredJobId={jobId}>
+      {(jobChoice) => <TemplatePicker {...jobChoice} />}
+    </JobOptionsGate>
   );
 }

@@ -8,7 +8,7 @@ import { useAppNavigation, useScreenParams } from "../../../shared/registry/navi
 import { useHasAccess, useMembership } from "../../../shared/session/useMembership";
 import Button from "../../../shared/ui/Button";
 import EmptyState from "../../../shared/ui/EmptyState";
-import PillGroup from "../../../shared/ui/PillGroup";
+import FilterBar from "../../../shared/ui/FilterBar";
 import SearchField from "../../../shared/ui/SearchField";
 import AmountsDueCard from "../components/AmountsDueCard";
 import InvoiceRow from "../components/InvoiceRow";
@@ -60,7 +60,7 @@ export default function InvoiceListScreen(): ReactNode {
     >
       <AmountsDueCard />
       <SearchField onSearch={setSearch} placeholder={t("invoices.searchPlaceholder")} />
-      <PillGroup
+      <FilterBar
         label={t("invoices.status")}
         options={filters.map((value) => ({ value, label: t(`invoices.statuses.${value}`) }))}
         value={filter}

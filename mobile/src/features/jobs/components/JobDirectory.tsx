@@ -20,6 +20,9 @@ import JobRow from "./JobRow";
 const sortOrders = ["name", "nearest"] as const;
 type SortOrder = (typeof sortOrders)[number];
 
+/** Other features' sections follow a list of up to this many jobs. Below a longer list nobody would find them. */
+const maxShortListLength = 8;
+
 export default function JobDirectory(): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
@@ -32,6 +35,8 @@ export default function JobDirectory(): ReactNode {
   const position = isNearestFirst ? getCoordinates(reading) : null;
   const jobs = query.data?.items ?? [];
   const matches = searchJobs(jobs, searchText);
+  const isShortList = jobs.length <= maxShortListLength;
+  const sections = searchText === "" && (!!query.data || !!query.error) && <Slot name="jobs" />;
 
   function changeSortOrder(order: SortOrder): void {
     setSortOrder(order);
@@ -59,6 +64,7 @@ export default function JobDirectory(): ReactNode {
           onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
         />
       )}
+      listFooter={isShortList && sections}
       emptyState={
         jobs.length === 0 ? (
           noJobsState
@@ -68,7 +74,7 @@ export default function JobDirectory(): ReactNode {
       }
     >
       <SearchField placeholder={t("jobs.list.search")} onSearch={setSearchText} />
-      {searchText === "" && <Slot name="jobs" />}
+      {!isShortList && sections}
       {jobs.length > 1 && (
         <PillGroup
           label={t("jobs.list.sort")}

@@ -9,17 +9,16 @@ import { useAction } from "../../../shared/api/useApiWrite";
 import { openExternalUrl } from "../../../shared/device/openExternalUrl";
 import { useLocationPreview } from "../../../shared/device/useLocation";
 import { useNow } from "../../../shared/device/useNow";
-import { formatDistance, formatTime } from "../../../shared/i18n/format";
+import { formatDistance, formatTime, joinDetails } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import { buildMapsAppUrl } from "../../../shared/map/buildMapsAppUrl";
 import GeofenceMap from "../../../shared/map/GeofenceMap";
 import { useHasAccess } from "../../../shared/session/useMembership";
 import Button from "../../../shared/ui/Button";
 import Card from "../../../shared/ui/Card";
-import LabelledValue from "../../../shared/ui/LabelledValue";
+import IconButton from "../../../shared/ui/IconButton";
 import Text from "../../../shared/ui/Text";
 import { showSuccessToast } from "../../../shared/ui/toasts";
-import WrapRow from "../../../shared/ui/WrapRow";
 import JobDistance from "./JobDistance";
 
 /** Beyond the geofence. */
@@ -51,34 +50,35 @@ export default function JobLocationCard({ job }: JobLocationCardProps): ReactNod
         }
         maxFitDistanceMeters={job.geofenceMeters + walkingDistanceMeters}
       />
-      <View className="items-start gap-2">
-        <Text variant="heading" selectable className="max-w-full">
+      <View className="gap-0.5">
+        <Text variant="heading" selectable>
           {job.address}
         </Text>
-        {isStaff && <JobDistance job={job} location={location} />}
+        <Text variant="caption" selectable>
+          {formatCoordinates(job)}
+        </Text>
+        <Text variant="caption">
+          {joinDetails(
+            t("jobs.location.localTime", { time: formatTime(now, job.timezone) }),
+            t("jobs.location.geofence", { distance: formatDistance(job.geofenceMeters) })
+          )}
+        </Text>
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
-        <LabelledValue label={t("jobs.location.localTime")} value={formatTime(now, job.timezone)} />
-        <LabelledValue label={t("jobs.location.geofence")} value={formatDistance(job.geofenceMeters)} />
-        <LabelledValue label={t("jobs.location.coordinates")} value={formatCoordinates(job)} />
-      </View>
-      <WrapRow>
+      {isStaff && (
+        <View className="items-start">
+          <JobDistance job={job} location={location} />
+        </View>
+      )}
+      <View className="flex-row items-center gap-2">
         <Button
           size="small"
           icon="directions"
-          className="grow"
+          className="flex-1"
           label={t("jobs.location.openInMaps")}
           onPress={() => openExternalUrl(buildMapsAppUrl(job, job.name))}
         />
-        <Button
-          size="small"
-          variant="soft"
-          icon="content-copy"
-          className="grow"
-          label={t("jobs.location.copy")}
-          onPress={copyAddress.run}
-        />
-      </WrapRow>
+        <IconButton icon="content-copy" label={t("jobs.location.copy")} onPress={copyAddress.run} />
+      </View>
     </Card>
   );
 }

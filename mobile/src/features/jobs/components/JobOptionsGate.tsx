@@ -1,6 +1,10 @@
 import type { JobOption } from "@crewpost/core/jobs/schemas";
 import type { ReactNode } from "react";
+import { useTranslate } from "../../../shared/i18n/translation";
 import QueryScreen from "../../../shared/layout/QueryScreen";
+import Screen from "../../../shared/layout/Screen";
+import { useMembership } from "../../../shared/session/useMembership";
+import EmptyState from "../../../shared/ui/EmptyState";
 import type { Option } from "../../../shared/ui/PillGroup";
 import { useClockedInJobId } from "../../clock/api/useClockedInJobId";
 import { useJobOptions } from "../api/useJobOptions";
@@ -18,15 +22,29 @@ interface JobOptionsGateProps {
   children(choice: JobChoice): ReactNode;
 }
 
-/** Holds back a form for a new record until the member's jobs are known. */
+/** Holds back a form for a new record until the member is known to have a job for it. */
 export default function JobOptionsGate({ title, preferredJobId, children }: JobOptionsGateProps): ReactNode {
+  const t = useTranslate();
+  const contractor = useMembership().organisation.name;
   const { query, options: jobs } = useJobOptions();
   const clockedInJobId = useClockedInJobId();
   const defaultJob =
     jobs.length === 1 ? jobs[0] : jobs.find(({ id }) => id === (preferredJobId ?? clockedInJobId));
   return (
     <QueryScreen title={title} query={query}>
-      {() => children({ jobs, defaultJobId: defaultJob?.id ?? "" })}
+      {() =>
+        jobs.length > 0 ? (
+          children({ jobs, defaultJobId: defaultJob?.id ?? "" })
+        ) : (
+          <Screen title={title}>
+            <EmptyState
+              icon="apartment"
+              title={t("jobs.admin.empty")}
+              message={t("jobs.list.unassignedHint", { contractor })}
+            />
+          </Screen>
+        )
+      }
     </QueryScreen>
   );
 }

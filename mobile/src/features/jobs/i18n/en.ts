@@ -2,7 +2,8 @@ export const en = {
   list: {
     count_one: "{{count}} job",
     count_other: "{{count}} jobs",
-    search: "Name, number, customer, address",
+    search: "Name, number or address",
+    unassignedHint: "You need a job for this. Ask {{contractor}} to add you to one.",
     sort: "Sort",
     sortOrders: { name: "By name", nearest: "Nearest first" }
   },
@@ -13,8 +14,8 @@ export const en = {
     distance: "{{distance}} away",
     approximateDistance: "Roughly {{distance}} away",
     showPosition: "Show where I am",
-    localTime: "Local time",
-    geofence: "Geofence",
+    localTime: "Local time {{time}}",
+    geofence: "Geofence {{distance}}",
     coordinates: "Coordinates",
     openInMaps: "Open in Maps",
     copy: "Copy address",

@@ -5,6 +5,7 @@ export const es: typeof en = {
     count_one: "{{count}} sitio",
     count_other: "{{count}} sitios",
     search: "Nombre, n.º, cliente o calle",
+    unassignedHint: "Necesitas un sitio para esto. Pide a {{contractor}} que te agregue a uno.",
     sort: "Ordenar",
     sortOrders: { name: "Por nombre", nearest: "Más cercanos" }
   },
@@ -15,8 +16,8 @@ export const es: typeof en = {
     distance: "A {{distance}}",
     approximateDistance: "A unos {{distance}}",
     showPosition: "Mostrar dónde estoy",
-    localTime: "Hora local",
-    geofence: "Geocerca",
+    localTime: "Hora local {{time}}",
+    geofence: "Radio {{distance}}",
     coordinates: "Coordenadas",
     openInMaps: "Abrir en Mapas",
     copy: "Copiar dirección",

@@ -29,7 +29,7 @@ export default function JobInspectionsCard({
   ).data;
   if (!isAssigned && !results) return null;
   return (
-    <Card title={t("common.tabs.Inspections")}>
+    <Card title={t("quality.title")}>
       <DraftRows jobId={jobId} />
       {schedule && <DueInspectionRow schedule={schedule} title={t("quality.due.next")} isPlain />}
       <ListRow

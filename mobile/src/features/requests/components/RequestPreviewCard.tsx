@@ -1,7 +1,7 @@
 import type { WorkRequest } from "@crewpost/core/requests/schemas";
 import type { ReactNode } from "react";
 import { useTranslate } from "../../../shared/i18n/translation";
-import RecordPreviewCard from "../../../shared/records/RecordPreviewCard";
+import PreviewCard from "../../../shared/ui/PreviewCard";
 import { type ScreenParams, useAppNavigation } from "../../../shared/registry/navigation";
 import RequestRow from "./RequestRow";
 
@@ -19,7 +19,7 @@ export default function RequestPreviewCard({
   const t = useTranslate();
   const navigation = useAppNavigation();
   return (
-    <RecordPreviewCard
+    <PreviewCard
       title={title}
       showAllLabel={t("requests.showAll")}
       onShowAll={() => navigation.navigate("RequestList", listParams)}
@@ -27,6 +27,6 @@ export default function RequestPreviewCard({
       {requests.map((request) => (
         <RequestRow key={request.id} request={request} isPlain />
       ))}
-    </RecordPreviewCard>
+    </PreviewCard>
   );
 }

@@ -1,5 +1,4 @@
 export const en = {
   title: "Needs your signature",
-  subtitle: "Review the work, then sign.",
-  showMore: "Show {{count}} more"
+  subtitle: "Review the work, then sign."
 };

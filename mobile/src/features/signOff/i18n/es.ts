@@ -2,6 +2,5 @@ import type { en } from "./en";
 
 export const es: typeof en = {
   title: "Necesita tu firma",
-  subtitle: "Revisa el trabajo y luego firma.",
-  showMore: "Mostrar {{count}} más"
+  subtitle: "Revisa el trabajo y luego firma."
 };

@@ -1,6 +1,7 @@
 import { attendanceRoutes } from "@crewpost/core/attendance/routes";
 import { jobRoutes } from "@crewpost/core/jobs/routes";
 import type { ReactNode } from "react";
+import Slot from "../../../shared/registry/Slot";
 import { useHasAccess } from "../../../shared/session/useMembership";
 import JobAttendanceCard from "../../attendance/components/JobAttendanceCard";
 import JobScheduleCard from "../../schedule/components/JobScheduleCard";
@@ -17,6 +18,7 @@ export default function SiteOverview({ jobId }: SiteOverviewProps): ReactNode {
     <>
       {canViewAttendance && <JobAttendanceCard jobId={jobId} />}
       <JobScheduleCard jobId={jobId} />
+      <Slot name="siteLinks" />
       {canViewJob && <SiteInformation jobId={jobId} />}
     </>
   );

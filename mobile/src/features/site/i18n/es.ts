@@ -2,7 +2,5 @@ import type { en } from "./en";
 
 export const es: typeof en = {
   empty: "Todavía no hay sitios",
-  emptyHint: "Tus sitios aparecerán aquí cuando {{contractor}} los configure.",
-  updates: "Tus novedades",
-  updatesHint: "Aquí aparecen los mensajes de {{contractor}} y todo lo que requiera tu atención."
+  emptyHint: "Tus sitios aparecerán aquí cuando {{contractor}} los configure."
 };

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslate } from "../../../shared/i18n/translation";
 import QueryView from "../../../shared/layout/QueryView";
 import Screen from "../../../shared/layout/Screen";
+import UpdatesHint from "../../../shared/layout/UpdatesHint";
 import Slot from "../../../shared/registry/Slot";
 import { useHasAccess, useMembership } from "../../../shared/session/useMembership";
 import EmptyState from "../../../shared/ui/EmptyState";
@@ -40,7 +41,10 @@ export default function SiteScreen(): ReactNode {
           }
         </QueryView>
       ) : (
-        <EmptyState icon="inbox" title={t("site.updates")} message={t("site.updatesHint", { contractor })} />
+        <>
+          <Slot name="siteLinks" />
+          <UpdatesHint />
+        </>
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { isActionApplicable } from "@crewpost/core/tickets/ticketChanges";
 import type { ReactNode } from "react";
 import { useTranslate } from "../../../shared/i18n/translation";
-import RecordPreviewCard from "../../../shared/records/RecordPreviewCard";
+import PreviewCard from "../../../shared/ui/PreviewCard";
 import { useRecordList } from "../../../shared/records/useRecords";
 import { useAppNavigation } from "../../../shared/registry/navigation";
 import type { SlotProps } from "../../../shared/registry/sections";
@@ -13,7 +13,7 @@ export default function JobTicketsCard({ job }: SlotProps["jobDetail"]): ReactNo
   const navigation = useAppNavigation();
   const { data: tickets } = useRecordList(ticketCollection, { jobId: job.id });
   return (
-    <RecordPreviewCard
+    <PreviewCard
       title={t("tickets.openTickets")}
       showAllLabel={t("tickets.showAll")}
       onShowAll={() => navigation.navigate("TicketList", { jobId: job.id })}
@@ -23,6 +23,6 @@ export default function JobTicketsCard({ job }: SlotProps["jobDetail"]): ReactNo
         .map((ticket) => (
           <TicketRow key={ticket.id} ticket={ticket} isPlain />
         ))}
-    </RecordPreviewCard>
+    </PreviewCard>
   );
 }

@@ -13,6 +13,8 @@ export const en = {
   },
   empty: "No tickets yet",
   emptyHint: "Start a ticket to record extra work, with photos and the customer's signature.",
+  customerEmptyHint: "Completed work appears here for you to review and sign.",
+  customerLinkHint: "Completed and signed work",
   emptyFiltered: "No tickets with this status",
   emptyFilteredHint: "Choose All to see the others.",
   openTickets: "Open tickets",

@@ -15,6 +15,8 @@ export const es: typeof en = {
   },
   empty: "Todavía no hay órdenes",
   emptyHint: "Crea una orden para registrar trabajo extra, con fotos y la firma del cliente.",
+  customerEmptyHint: "El trabajo completado aparece aquí para que lo revises y lo firmes.",
+  customerLinkHint: "Trabajo completado y firmado",
   emptyFiltered: "No hay órdenes con este estado",
   emptyFilteredHint: "Quita el filtro para ver las demás.",
   openTickets: "Órdenes abiertas",

@@ -4,6 +4,7 @@ import { useNow } from "../../../shared/device/useNow";
 import { formatDate, joinDetails } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import Screen from "../../../shared/layout/Screen";
+import UpdatesHint from "../../../shared/layout/UpdatesHint";
 import Slot from "../../../shared/registry/Slot";
 import { useMembership } from "../../../shared/session/useMembership";
 
@@ -20,6 +21,7 @@ export default function TodayLayout({ footer, children }: TodayLayoutProps): Rea
       <Slot name="todayAlerts" />
       {children}
       <Slot name="today" />
+      {!children && <UpdatesHint />}
     </Screen>
   );
 }
