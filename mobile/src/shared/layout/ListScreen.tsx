@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { Activity, type ReactNode, useDeferredValue, useState } from "react";
+import { Activity, type ReactNode, useEffect, useState } from "react";
 import { Platform, View } from "react-native";
 import type { ApiQuery } from "../api/useApiQuery";
 import QueryView from "./QueryView";
@@ -31,9 +31,10 @@ export default function ListScreen<Item extends { id: string }>({
   // On web a covered screen has no layout, so FlashList would measure its rows as 0 high and render them all.
   const isCovered = !useIsFocused() && Platform.OS === "web";
   // A hidden FlashList throws if its data shrinks, so its items are held until one render after it is shown again.
-  const isHeld = useDeferredValue(isCovered) || isCovered;
   const [heldItems, setHeldItems] = useState<readonly Item[] | null>(null);
-  if (isHeld !== (heldItems !== null)) setHeldItems(isHeld ? items : null);
+  if (isCovered && heldItems === null) setHeldItems(items);
+  // FlashList mutates its state while rendering, so that render must not be an interruptible, deferred one.
+  useEffect(() => (isCovered ? () => setHeldItems(null) : undefined), [isCovered]);
   return (
     <ScreenFrame {...frameProps}>
       <Activity mode={isCovered ? "hidden" : "visible"}>
