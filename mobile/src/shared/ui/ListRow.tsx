@@ -41,7 +41,7 @@ export default function ListRow({
       </View>
       {accessory ||
         (onPress && (
-          <View className="-mx-2">
+          <View className="-ml-2 -mr-1">
             <Icon name="chevron-right" />
           </View>
         ))}

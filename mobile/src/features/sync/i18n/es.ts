@@ -3,8 +3,8 @@ import type { en } from "./en";
 export const es: typeof en = {
   offline: "Sin señal.",
   unreachable: "Sin conexión.",
-  waiting_one: "{{count}} guardado en el teléfono.",
-  waiting_other: "{{count}} guardados en el teléfono.",
+  waiting_one: "{{count}}\u00a0guardado sin enviar.",
+  waiting_other: "{{count}}\u00a0guardados sin enviar.",
   refused_one: "{{count}} registro no fue aceptado.",
   refused_other: "{{count}} registros no fueron aceptados.",
   review: "Revisar",
