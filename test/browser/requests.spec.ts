@@ -84,3 +84,16 @@ test("a discarded form opens empty the next time", async ({ customer, openApp })
   await getButton(page, "New request").click();
   await expect(getField(page, "Description")).toHaveValue("");
 });
+
+test("each request submitted in a row appears in the list that its form covered", async ({
+  customer,
+  openApp
+}) => {
+  const { page } = await openApp({ actor: customer, startTime, path: "requests" });
+  for (const requestCount of [1, 2, 3, 4]) {
+    await getButton(page, "New request").click();
+    await fillFields(page, { Description: `Extra guard ${requestCount}`, "Needed by": "2027-01-20" });
+    await getButton(page, "Submit request").click();
+    await expect(getButton(page, /^Extra guard/)).toHaveCount(requestCount);
+  }
+});
