@@ -94,7 +94,7 @@ test("an admin archives a job after a preview of its shifts, and restores it", a
   const { page } = await openApp({ actor: organisation.admin, path: "admin/jobs" });
   await getButton(page, /^Test Tower/).click();
   await getButton(page, "Archive job").click();
-  await expect(getText(page, "1 future shift will be canceled")).toBeVisible();
+  await expect(getText(page, "1 future shift will be cancelled")).toBeVisible();
   await expect(getText(page, "Ana Ruiz")).toBeVisible();
   await getButton(page, "Archive job").click();
   await expect(getText(page, "No jobs yet")).toBeVisible();

@@ -101,8 +101,8 @@ export const en = {
     notice: "This job is archived.",
     explanation:
       "The job leaves everyone's lists. Its punches, tickets, inspections and invoices are kept, and you can restore it later.",
-    shiftCount_one: "{{count}} future shift will be canceled",
-    shiftCount_other: "{{count}} future shifts will be canceled",
+    shiftCount_one: "{{count}} future shift will be cancelled",
+    shiftCount_other: "{{count}} future shifts will be cancelled",
     employeeCount_one: "This affects {{count}} person.",
     employeeCount_other: "This affects {{count}} people.",
     noShifts: "There are no future shifts to cancel.",
@@ -110,7 +110,7 @@ export const en = {
     moreShifts: "And {{count}} more",
     done: "Job archived",
     restore: "Restore",
-    restored: "Job restored. Its canceled shifts stay canceled."
+    restored: "Job restored. Its cancelled shifts stay cancelled."
   },
   errors: {
     job_number_taken: "Another job already has this number.",

@@ -34,6 +34,7 @@ export default function AdminJobListScreen(): ReactNode {
   const { icon, titleKey } = emptyStates[searchText ? "search" : filter];
   return (
     <ListScreen
+      isWide
       title={t("common.tabs.Jobs")}
       subtitle={t("jobs.admin.subtitle")}
       query={query}

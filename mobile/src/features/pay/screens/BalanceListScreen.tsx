@@ -18,6 +18,7 @@ export default function BalanceListScreen(): ReactNode {
   const query = usePagedList(payRoutes.listBalances, { query: { search } }, { keepsPreviousData: true });
   return (
     <ListScreen
+      isWide
       title={t("pay.balances.title")}
       subtitle={t("pay.balances.subtitle")}
       query={query}

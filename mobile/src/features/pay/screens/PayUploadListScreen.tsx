@@ -16,6 +16,7 @@ export default function PayUploadListScreen(): ReactNode {
   const query = usePagedList(payRoutes.listPayUploads, { query: { search } }, { keepsPreviousData: true });
   return (
     <ListScreen
+      isWide
       title={t("pay.title")}
       subtitle={t("pay.uploads.subtitle")}
       query={query}
