@@ -63,6 +63,10 @@ export function listAcceptedEntries<P extends Pick<Punch, "id" | "type" | "at" |
     );
 }
 
+export function getEntryPunches<P>({ inPunch, outPunch }: TimeEntry<P>): P[] {
+  return outPunch ? [inPunch, outPunch] : [inPunch];
+}
+
 export function listEntryPunches<P>(entries: readonly TimeEntry<P>[]): P[] {
-  return entries.flatMap(({ inPunch, outPunch }) => (outPunch ? [inPunch, outPunch] : [inPunch]));
+  return entries.flatMap(getEntryPunches);
 }

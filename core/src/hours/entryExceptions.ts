@@ -1,5 +1,5 @@
 import { getMissingOutDeadline, maxGapMs } from "../clock/clockState";
-import { listEntryPunches, type TimeEntry } from "../clock/timeEntries";
+import { getEntryPunches, type TimeEntry } from "../clock/timeEntries";
 import { getElapsedMs, hourMs, minuteMs } from "../time/durations";
 import { getPaidUntil } from "./paidTime";
 import { type TimeException, timeExceptions } from "./schemas";
@@ -65,7 +65,7 @@ export function listEntryExceptions(
   now: string
 ): TimeException[] {
   const { inPunch, outPunch } = entry;
-  const exceptions = listEntryPunches([entry]).flatMap((punch) => listPunchExceptions(punch, records));
+  const exceptions = getEntryPunches(entry).flatMap((punch) => listPunchExceptions(punch, records));
   if (outPunch) exceptions.push(...listGapExceptions(outPunch, nextInPunch, records, now));
   if (getOpenUntil(entry, records, now) >= getMissingOutDeadline(inPunch, records.shifts))
     exceptions.push("missing_out");

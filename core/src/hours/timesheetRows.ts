@@ -1,5 +1,5 @@
 import { getMissingOutDeadline, maxGapMs } from "../clock/clockState";
-import { listAcceptedEntries, listEntryPunches, type TimeEntry } from "../clock/timeEntries";
+import { getEntryPunches, listAcceptedEntries, type TimeEntry } from "../clock/timeEntries";
 import { findShiftBlock, mergeTouchingShifts, type ShiftBlock } from "../schedule/shiftMatching";
 import { compareInstants, dayMs, getElapsedMs } from "../time/durations";
 import { getLocalDate } from "../time/zones";
@@ -41,7 +41,7 @@ function buildEntryRow(
   const gapReason = isContinued && outPunch.outReason !== "end_of_shift" ? outPunch.outReason : null;
   // During a break or travel the paid time is not final yet.
   const isOpen = !outPunch || (gapReason !== null && !nextInPunch);
-  const punches = listEntryPunches([entry]);
+  const punches = getEntryPunches(entry);
   return {
     id: inPunch.id,
     kind: "entry",
