@@ -261,6 +261,19 @@ describe("schedules", () => {
     const content = `job_number,employee_number,days,start,end\n${line}`;
     expect(listErrors(await previewImport(admin, "schedules", content))).toEqual([expectedError]);
   });
+
+  test("can move two weekly shifts of one employee into each other's times", async () => {
+    const content = readSample("schedules")
+      .replace("Sun,09:30,13:00", "Wed/Sun,21:00,06:00")
+      .replace("Mon-Fri,22:00,06:00", "Fri/Sun,09:30,13:00");
+    await sendImport(admin, "schedules", content);
+    expect(await listShiftsThroughSunday()).toEqual([
+      "14T03:00 14T12:00",
+      "15T15:30 15T19:00",
+      "17T15:30 17T19:00",
+      "18T03:00 18T12:00"
+    ]);
+  });
 });
 
 test("a repeated row's error quotes the file's address, not the one that the user has changed to", async () => {

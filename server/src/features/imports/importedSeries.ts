@@ -1,14 +1,9 @@
 import type { ShiftSeriesInput } from "@crewpost/core/schedule/schemas";
-import { getInitialSeriesRange, listSeriesOccurrences } from "@crewpost/core/schedule/shiftTimes";
 import { groupBy } from "@crewpost/core/values/groupBy";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
-import {
-  buildSeriesRemoval,
-  buildSeriesShifts,
-  createShiftSeries,
-  updateFollowingShifts
-} from "../schedule/seriesWrites";
+import { updateShiftSeries } from "../schedule/seriesUpdates";
+import { buildSeriesRemoval, createShiftSeries, planInitialShifts } from "../schedule/seriesWrites";
 import { findShiftOverlaps } from "../schedule/shiftOverlaps";
 import { selectStoredShifts } from "../schedule/shiftStore";
 
@@ -19,14 +14,17 @@ export interface ImportedSeries extends ShiftSeriesInput {
 export interface RunningSeries extends ImportedSeries {
   /** The first shift that a change to the series would affect. */
   nextShiftId: string;
+  nextSeriesDate: string;
 }
 
 /** A series has up to 57 shifts, so the shifts of a large file do not fit in memory at once. */
 const seriesBatchSize = 250;
 
 /** An employee's series stay in one batch, so that they are checked together and notified once. */
-function splitIntoBatches(series: readonly ImportedSeries[]): ImportedSeries[][] {
-  const batches: ImportedSeries[][] = [];
+function splitIntoBatches<Series extends Pick<ImportedSeries, "employeeId">>(
+  series: readonly Series[]
+): Series[][] {
+  const batches: Series[][] = [];
   for (const employeeSeries of groupBy(series, ({ employeeId }) => employeeId).values()) {
     const batch = batches.at(-1);
     if (batch && batch.length < seriesBatchSize) batch.push(...employeeSeries);
@@ -43,7 +41,8 @@ export function listRunningSeries({ db, member, now }: MemberContext): Promise<R
       (eb) =>
         eb
           .selectFrom("shifts")
-          .select("shifts.id as nextShiftId")
+          .select(["shifts.id as nextShiftId", "seriesDate as nextSeriesDate"])
+          .$narrowType<{ nextSeriesDate: string }>()
           .whereRef("seriesId", "=", "shiftSeries.id")
           .where("startAt", ">", now)
           .where("isDetached", "=", false)
@@ -52,7 +51,7 @@ export function listRunningSeries({ db, member, now }: MemberContext): Promise<R
           .as("nextShift"),
       (join) => join.onTrue()
     )
-    .select(["shiftSeries.id", "jobId", "employeeId", "timezone", "nextShiftId"])
+    .select(["shiftSeries.id", "jobId", "employeeId", "timezone", "nextShiftId", "nextSeriesDate"])
     .select(["weekdays", "startTime", "endTime", "startDate", "endDate"])
     .where("shiftSeries.orgId", "=", member.orgId)
     .execute();
@@ -70,14 +69,7 @@ export async function findOverlappingSeries(
       .where(isAnyOf("seriesId", batchIds))
       .where("startAt", ">", now)
       .execute();
-    const plannedShifts = batch.flatMap((pattern) => {
-      const { fromDate, toDate } = getInitialSeriesRange(pattern.startDate, now, pattern.timezone);
-      return buildSeriesShifts(
-        pattern,
-        listSeriesOccurrences(pattern, fromDate, toDate, pattern.timezone),
-        now
-      );
-    });
+    const plannedShifts = planInitialShifts(batch, now).flatMap(({ shifts }) => shifts);
     const removedShifts = replacedShifts.map((shift) => buildSeriesRemoval(shift).current);
     for (const { shift, booking } of await findShiftOverlaps(db, [...removedShifts, ...plannedShifts])) {
       // A shift that a series has yet to generate has that series' id.
@@ -99,20 +91,18 @@ export async function insertImportedSeries(
   }
 }
 
-/** Series that lose days go first, because another may take those days. */
 export async function updateImportedSeries(
   context: MemberContext,
   updates: readonly ImportedSeries[],
   runningSeries: readonly RunningSeries[]
 ): Promise<void> {
   const updatesById = new Map(updates.map((update) => [update.id, update]));
-  const edits = runningSeries.flatMap(({ id, nextShiftId, weekdays: previousWeekdays }) => {
+  const edits = runningSeries.flatMap(({ id, jobId, nextShiftId, nextSeriesDate }) => {
     const update = updatesById.get(id);
-    return update
-      ? { ...update, nextShiftId, addedDayCount: update.weekdays.length - previousWeekdays.length }
-      : [];
+    if (!update) return [];
+    const { employeeId, weekdays, startTime, endTime, endDate } = update;
+    const pattern = { employeeId, weekdays, startTime, endTime, endDate };
+    return { seriesId: id, jobId, employeeId, shiftId: nextShiftId, seriesDate: nextSeriesDate, pattern };
   });
-  edits.sort((left, right) => left.addedDayCount - right.addedDayCount);
-  for (const { nextShiftId, employeeId, weekdays, startTime, endTime, endDate } of edits)
-    await updateFollowingShifts(context, nextShiftId, { employeeId, weekdays, startTime, endTime, endDate });
+  for (const batch of splitIntoBatches(edits)) await updateShiftSeries(context, batch);
 }

@@ -4,7 +4,8 @@ import type { ServerFeature } from "../../shared/feature";
 import { bindRoute } from "../../shared/http/bindRoute";
 import { extendShiftSeriesTask } from "./extendShiftSeriesTask";
 import { rezoneSeriesShifts } from "./rezoneSeriesShifts";
-import { createShiftSeries, updateFollowingShifts } from "./seriesWrites";
+import { updateFollowingShifts } from "./seriesUpdates";
+import { createShiftSeries } from "./seriesWrites";
 import { getShiftDetail, listOpenShifts, listWeekShifts } from "./shiftQueries";
 import { cancelFutureShifts, cancelShift, createShift, openFutureShifts, updateShift } from "./shiftWrites";
 

@@ -5,7 +5,7 @@ import type { Language } from "@crewpost/core/values/fields";
 import { groupBy } from "@crewpost/core/values/groupBy";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
-import { type NotificationText, notifyMembers } from "../../shared/push/notifyMembers";
+import { enqueueNotifications, type NotificationText } from "../../shared/push/notifyMembers";
 import type { ShiftChange, StoredShift } from "./shiftStore";
 import { type DescribedShift, describeShift } from "./shiftTexts";
 
@@ -79,12 +79,13 @@ export async function notifyShiftChanges(
     .execute();
   const jobsById = new Map(jobs.map((job) => [job.id, job]));
 
-  for (const [employeeId, ownEffects] of groupBy(effects, (effect) => effect.employeeId)) {
+  const effectsByEmployeeId = groupBy(effects, ({ employeeId }) => employeeId);
+  const notifications = [...effectsByEmployeeId].map(([employeeId, ownEffects]) => {
     ownEffects.sort((left, right) => compareInstants(left.shift.start, right.shift.start));
     const { shift } = ownEffects.find(({ kind }) => kind !== "removed") ?? ownEffects[0];
     const describedShift = { ...jobsById.get(shift.jobId), ...shift } as DescribedShift;
     const date = getLocalDate(shift.start, describedShift.timezone);
-    await notifyMembers(context, {
+    return {
       orgId: member.orgId,
       membershipIds: [employeeId],
       text: {
@@ -94,6 +95,7 @@ export async function notifyShiftChanges(
       alsoByMail: true,
       screen: "OwnSchedule",
       params: { weekStart: getWeekStart(date, member.organisation.workweekStartDay) }
-    });
-  }
+    };
+  });
+  await enqueueNotifications(context, notifications);
 }

@@ -1,25 +1,21 @@
 import { randomUUID } from "node:crypto";
-import { createFieldError, HttpError } from "@crewpost/core/api/errors";
-import type { SeriesPattern, Shift, ShiftSeriesInput } from "@crewpost/core/schedule/schemas";
+import { createFieldError } from "@crewpost/core/api/errors";
+import type { ShiftSeriesInput } from "@crewpost/core/schedule/schemas";
 import {
   getInitialSeriesRange,
   listSeriesOccurrences,
   type SeriesOccurrence
 } from "@crewpost/core/schedule/shiftTimes";
-import { type Selectable, sql } from "kysely";
 import { insertRows } from "../../shared/database/bulkWrites";
 import type { Db } from "../../shared/database/database";
-import type { ShiftSeries } from "../../shared/database/schema.generated";
+import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { applyShiftChanges } from "./applyShiftChanges";
 import { joinSchedulableJobs, requireAssignableEmployees } from "./scheduleScope";
 import {
   buildCancellation,
-  buildEdit,
   buildShift,
-  getStoredShift,
   lockSchedule,
-  lockShift,
   selectStoredShifts,
   type ShiftChange,
   type StoredShift
@@ -33,7 +29,9 @@ export function buildSeriesShifts(
 ): StoredShift[] {
   return occurrences
     .filter(({ start }) => start >= now)
-    .map((occurrence) => buildShift({ ...occurrence, id: randomUUID(), seriesId, jobId, employeeId }));
+    .map(({ seriesDate, start, end }) =>
+      buildShift({ id: randomUUID(), seriesId, seriesDate, jobId, employeeId, start, end })
+    );
 }
 
 /** Cancels a shift and frees its date, so that a later change to the series can generate that date again. */
@@ -42,25 +40,32 @@ export function buildSeriesRemoval(shift: StoredShift): ShiftChange {
 }
 
 /** Includes the shift of `seriesDate` itself, and cancelled shifts. */
-export function listFollowingShifts(db: Db, seriesId: string, seriesDate: string): Promise<StoredShift[]> {
+export function listFollowingShifts(
+  db: Db,
+  seriesIds: readonly string[],
+  seriesDate: string
+): Promise<StoredShift[]> {
   return selectStoredShifts(db)
-    .where("seriesId", "=", seriesId)
+    .where(isAnyOf("seriesId", seriesIds))
     .where("seriesDate", ">=", seriesDate)
     .orderBy("seriesDate")
     .execute();
 }
 
-async function planSeries(
-  context: MemberContext,
-  inputs: readonly ShiftSeriesInput[]
-): Promise<{ series: Selectable<ShiftSeries>; shifts: StoredShift[] }[]> {
-  const { member, now } = context;
-  return (await joinSchedulableJobs(context, inputs)).map(({ timezone, ...input }) => {
-    const { fromDate, toDate } = getInitialSeriesRange(input.startDate, now, timezone);
-    return {
-      series: { ...input, orgId: member.orgId, generatedThrough: toDate },
-      shifts: buildSeriesShifts(input, listSeriesOccurrences(input, fromDate, toDate, timezone), now)
-    };
+/** The first 8 weeks of each series. Those with the same days and times share one calculation of their occurrences. */
+export function planInitialShifts<Series extends ShiftSeriesInput & { timezone: string }>(
+  seriesList: readonly Series[],
+  now: string
+): { series: Series; generatedThrough: string; shifts: StoredShift[] }[] {
+  const occurrencesByPattern = new Map<string, SeriesOccurrence[]>();
+  return seriesList.map((series) => {
+    const { weekdays, startTime, endTime, startDate, endDate, timezone } = series;
+    const { fromDate, toDate } = getInitialSeriesRange(startDate, now, timezone);
+    const key = [weekdays, startTime, endTime, fromDate, endDate, timezone].join(" ");
+    const occurrences =
+      occurrencesByPattern.get(key) ?? listSeriesOccurrences(series, fromDate, toDate, timezone);
+    occurrencesByPattern.set(key, occurrences);
+    return { series, generatedThrough: toDate, shifts: buildSeriesShifts(series, occurrences, now) };
   });
 }
 
@@ -71,7 +76,7 @@ export async function createShiftSeries(
 ): Promise<void> {
   const { db, member, now } = context;
   await lockSchedule(db, member.orgId);
-  const plans = await planSeries(context, inputs);
+  const plans = planInitialShifts(await joinSchedulableJobs(context, inputs), now);
   await requireAssignableEmployees(
     context,
     inputs.map(({ employeeId }) => employeeId)
@@ -87,58 +92,14 @@ export async function createShiftSeries(
   await insertRows(
     db,
     "shiftSeries",
-    plans.map(({ series }) => series)
+    plans.map(({ series: { timezone, ...input }, generatedThrough }) => ({
+      ...input,
+      orgId: member.orgId,
+      generatedThrough
+    }))
   );
   await applyShiftChanges(
     context,
     plans.flatMap(({ shifts }) => shifts.map((current) => ({ previous: null, current })))
   );
-}
-
-/** Applies `pattern` to a shift and to the later ones of its series that have neither started nor been detached. */
-export async function updateFollowingShifts(
-  context: MemberContext,
-  id: string,
-  pattern: SeriesPattern
-): Promise<Shift> {
-  const { db, now } = context;
-  const [shift] = await joinSchedulableJobs(context, [await lockShift(context, id)]);
-  if (!shift?.seriesId || !shift.seriesDate)
-    throw new HttpError(409, "shift_not_in_series", `shift ${id} has seriesId null`);
-  const { seriesId, seriesDate, timezone } = shift;
-  if (pattern.endDate !== null && pattern.endDate < seriesDate)
-    throw createFieldError(
-      "endDate",
-      "series_without_shifts",
-      `endDate ${pattern.endDate} precedes ${seriesDate}`
-    );
-  await requireAssignableEmployees(context, [pattern.employeeId]);
-
-  // A series that had ended is no longer extended, so its horizon may have fallen behind.
-  const horizon = getInitialSeriesRange(seriesDate, now, timezone).toDate;
-  const series = await db
-    .updateTable("shiftSeries")
-    .set({ ...pattern, generatedThrough: sql`greatest(generated_through, ${horizon})` })
-    .where("id", "=", seriesId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  const occurrences = listSeriesOccurrences(pattern, seriesDate, series.generatedThrough, timezone);
-  const storedShifts = await listFollowingShifts(db, seriesId, seriesDate);
-
-  const edits = storedShifts
-    .filter((stored) => stored.id === id || (!stored.isDetached && stored.start > now))
-    .map((stored) => {
-      const occurrence = occurrences.find((candidate) => candidate.seriesDate === stored.seriesDate);
-      return occurrence
-        ? buildEdit(stored, { ...occurrence, employeeId: pattern.employeeId, isDetached: false })
-        : buildSeriesRemoval(stored);
-    });
-  const storedDates = new Set(storedShifts.map((stored) => stored.seriesDate));
-  const newShifts = buildSeriesShifts(
-    series,
-    occurrences.filter((occurrence) => !storedDates.has(occurrence.seriesDate)),
-    now
-  );
-  await applyShiftChanges(context, [...edits, ...newShifts.map((current) => ({ previous: null, current }))]);
-  return getStoredShift(context, id);
 }

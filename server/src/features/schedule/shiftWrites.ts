@@ -54,7 +54,7 @@ export async function cancelShift(context: MemberContext, id: string, scope: Cha
   const { seriesId, seriesDate } = shift;
   if (scope === "following" && seriesId && seriesDate) {
     await endSeries(db, { id: seriesId }, addDays(seriesDate, -1));
-    const laterShifts = (await listFollowingShifts(db, seriesId, seriesDate)).filter(
+    const laterShifts = (await listFollowingShifts(db, [seriesId], seriesDate)).filter(
       (later) => later.id !== id && later.status !== "cancelled" && later.start > now
     );
     await applyShiftChanges(context, [shift, ...laterShifts].map(buildSeriesRemoval));

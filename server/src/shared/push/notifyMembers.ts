@@ -23,31 +23,51 @@ export const sendPushTask = defineTask<NotificationText & { userIds: string[]; d
   run: ({ pushGateway }, { userIds, title, body, data }) => pushGateway.send(userIds, title, body, data)
 });
 
-/** Enqueues a push in each active recipient's language. Delivery follows the commit and cannot fail the write. */
-export async function notifyMembers(
-  { db, dependencies }: { db: Db; dependencies: ServerDependencies },
-  { membershipIds, text, alsoByMail, ...data }: Notification
+type NotificationContext = { db: Db; dependencies: ServerDependencies };
+
+/** `notifyMembers` for any number of notifications, in three statements. */
+export async function enqueueNotifications(
+  { db, dependencies }: NotificationContext,
+  notifications: readonly Notification[]
 ): Promise<void> {
   const users = await db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "memberships.userId")
-    .select(["users.id", "users.email", "users.language"])
-    .where("memberships.orgId", "=", data.orgId)
+    .select(["users.id", "users.email", "users.language", "memberships.id as membershipId", "orgId"])
     .where("memberships.active", "=", true)
-    .where(isAnyOf("memberships.id", membershipIds))
+    .where(
+      isAnyOf(
+        "memberships.id",
+        notifications.flatMap(({ membershipIds }) => membershipIds)
+      )
+    )
     .execute();
+  const usersByMembershipId = new Map(users.map((user) => [user.membershipId, user]));
 
-  for (const language of languages) {
-    const recipients = users.filter((user) => (user.language ?? "en") === language);
-    if (recipients.length === 0) continue;
-    const { title, body } = text[language];
-    await enqueueTasks(db, sendPushTask, [{ userIds: recipients.map(({ id }) => id), title, body, data }]);
-    if (!alsoByMail) continue;
-    const mailText = `${body}\n\n${dependencies.config.publicUrl}/app/\n`;
-    await enqueueTasks(
-      db,
-      sendMailTask,
-      recipients.map(({ email }) => ({ to: email, subject: title, text: mailText }))
-    );
-  }
+  const messages = notifications.flatMap(({ membershipIds, text, alsoByMail, ...data }) => {
+    const members = [...new Set(membershipIds)]
+      .flatMap((membershipId) => usersByMembershipId.get(membershipId) ?? [])
+      .filter(({ orgId }) => orgId === data.orgId);
+    return languages.flatMap((language) => {
+      const recipients = members.filter((user) => (user.language ?? "en") === language);
+      return recipients.length > 0 ? { ...text[language], recipients, alsoByMail, data } : [];
+    });
+  });
+  const pushes = messages.map(({ recipients, title, body, data }) => ({
+    userIds: recipients.map(({ id }) => id),
+    title,
+    body,
+    data
+  }));
+  const mails = messages.flatMap(({ recipients, title, body, alsoByMail }) => {
+    const text = `${body}\n\n${dependencies.config.publicUrl}/app/\n`;
+    return alsoByMail ? recipients.map(({ email }) => ({ to: email, subject: title, text })) : [];
+  });
+  await enqueueTasks(db, sendPushTask, pushes);
+  await enqueueTasks(db, sendMailTask, mails);
+}
+
+/** Enqueues a push in each active recipient's language. Delivery follows the commit and cannot fail the write. */
+export function notifyMembers(context: NotificationContext, notification: Notification): Promise<void> {
+  return enqueueNotifications(context, [notification]);
 }
