@@ -1,4 +1,5 @@
 import type { ShiftSeriesInput } from "@crewpost/core/schedule/schemas";
+import { getInitialSeriesRange } from "@crewpost/core/schedule/shiftTimes";
 import { groupBy } from "@crewpost/core/values/groupBy";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
@@ -14,7 +15,6 @@ export interface ImportedSeries extends ShiftSeriesInput {
 export interface RunningSeries extends ImportedSeries {
   /** The first shift that a change to the series would affect. */
   nextShiftId: string;
-  nextSeriesDate: string;
 }
 
 /** A series has up to 57 shifts, so the shifts of a large file do not fit in memory at once. */
@@ -41,8 +41,7 @@ export function listRunningSeries({ db, member, now }: MemberContext): Promise<R
       (eb) =>
         eb
           .selectFrom("shifts")
-          .select(["shifts.id as nextShiftId", "seriesDate as nextSeriesDate"])
-          .$narrowType<{ nextSeriesDate: string }>()
+          .select("shifts.id as nextShiftId")
           .whereRef("seriesId", "=", "shiftSeries.id")
           .where("startAt", ">", now)
           .where("isDetached", "=", false)
@@ -51,7 +50,7 @@ export function listRunningSeries({ db, member, now }: MemberContext): Promise<R
           .as("nextShift"),
       (join) => join.onTrue()
     )
-    .select(["shiftSeries.id", "jobId", "employeeId", "timezone", "nextShiftId", "nextSeriesDate"])
+    .select(["shiftSeries.id", "jobId", "employeeId", "timezone", "nextShiftId"])
     .select(["weekdays", "startTime", "endTime", "startDate", "endDate"])
     .where("shiftSeries.orgId", "=", member.orgId)
     .execute();
@@ -97,12 +96,14 @@ export async function updateImportedSeries(
   runningSeries: readonly RunningSeries[]
 ): Promise<void> {
   const updatesById = new Map(updates.map((update) => [update.id, update]));
-  const edits = runningSeries.flatMap(({ id, jobId, nextShiftId, nextSeriesDate }) => {
+  const edits = runningSeries.flatMap(({ id, jobId, nextShiftId, startDate, timezone }) => {
     const update = updatesById.get(id);
     if (!update) return [];
     const { employeeId, weekdays, startTime, endTime, endDate } = update;
     const pattern = { employeeId, weekdays, startTime, endTime, endDate };
-    return { seriesId: id, jobId, employeeId, shiftId: nextShiftId, seriesDate: nextSeriesDate, pattern };
+    // From today, because an added weekday may come before the next shift.
+    const seriesDate = getInitialSeriesRange(startDate, context.now, timezone).fromDate;
+    return { seriesId: id, jobId, employeeId, shiftId: nextShiftId, seriesDate, pattern };
   });
   for (const batch of splitIntoBatches(edits)) await updateShiftSeries(context, batch);
 }
