@@ -11,8 +11,8 @@ export const en = {
   empty: "Nobody is working right now",
   emptyHint: "Shifts and punches appear here from 12 hours before until 12 hours after.",
   unscheduled: "No shift",
-  clockedInAt: "In {{time}}",
-  clockedOutAt: "Out {{time}}",
+  clockedInAt: "In\u00a0{{time}}",
+  clockedOutAt: "Out\u00a0{{time}}",
   arrivedLate: "Arrived late",
   call: "Call {{name}}, {{phone}}",
   statuses: {

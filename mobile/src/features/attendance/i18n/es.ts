@@ -13,8 +13,8 @@ export const es: typeof en = {
   empty: "Nadie está trabajando ahora",
   emptyHint: "Los turnos y las marcaciones aparecen aquí desde 12 horas antes hasta 12 horas después.",
   unscheduled: "Sin turno",
-  clockedInAt: "Entrada {{time}}",
-  clockedOutAt: "Salida {{time}}",
+  clockedInAt: "Entrada\u00a0{{time}}",
+  clockedOutAt: "Salida\u00a0{{time}}",
   arrivedLate: "Llegó tarde",
   call: "Llamar a {{name}}, {{phone}}",
   statuses: {

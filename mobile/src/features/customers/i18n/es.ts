@@ -2,7 +2,7 @@ import type { en } from "./en";
 
 export const es: typeof en = {
   title: "Clientes",
-  subtitle: "Las empresas dueñas de tus sitios",
+  subtitle: "Los dueños de tus sitios",
   add: "Agregar cliente",
   edit: "Editar cliente",
   name: "Nombre de la empresa",

@@ -38,6 +38,11 @@ export default function TimekeepingScreen(): ReactNode {
     selectWeek(selectedWeekStart);
   }
 
+  function reviewWeek(selectedWeekStart: string): void {
+    setFilters({ view: "exception" });
+    selectWeek(selectedWeekStart);
+  }
+
   return (
     <ListScreen
       isWide
@@ -66,7 +71,7 @@ export default function TimekeepingScreen(): ReactNode {
             title={t(`hours.timekeeping.empty.${view}`)}
             message={t(`hours.timekeeping.emptyHints.${view}`)}
           >
-            <PreviousWeekReminder weekStart={weekStart} onSelectWeek={changeWeek} />
+            <PreviousWeekReminder weekStart={weekStart} onSelectWeek={reviewWeek} />
           </EmptyState>
         )
       }
