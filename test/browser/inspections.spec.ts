@@ -114,7 +114,6 @@ test("a 40-item inspection survives a restart offline, arrives once, and its def
   expect(await listInspections(site.admin)).toEqual([]);
 
   await setApiReachable(true);
-  await getButton(page, "Retry").click();
   await expect(getText(page, "Queued")).toBeHidden();
   // 157 points of 38 × 5.
   expect(await listInspections(site.admin)).toMatchObject([
