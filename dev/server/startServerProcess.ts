@@ -1,5 +1,6 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import { createInterface } from "node:readline";
 
 export interface ServerProcess {
@@ -8,6 +9,8 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
+/** As in `npm start`. */
+const heapLimitArgument = "--max-old-space-size=400";
 const sourceEntryArguments = ["--import", "tsx", "server/src/main.ts"];
 
 /** Runs the production entry point in its own process, on a free loopback port unless `settings` has a PORT. */
@@ -15,7 +18,7 @@ export async function startServerProcess(
   settings: { DATABASE_URL: string; SMTP_URL: string } & Record<string, string>,
   nodeArguments: readonly string[] = sourceEntryArguments
 ): Promise<ServerProcess> {
-  const childProcess = spawn(process.execPath, nodeArguments, {
+  const childProcess = spawn(process.execPath, [heapLimitArgument, ...nodeArguments], {
     cwd: new URL("../..", import.meta.url),
     env: {
       ...process.env,
@@ -47,4 +50,9 @@ export async function startServerProcess(
       await exit;
     }
   };
+}
+
+/** The process's peak resident memory since it started. Linux only. */
+export function getPeakMemoryMb({ process: { pid } }: ServerProcess): number {
+  return Math.round(Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${pid}/status`, "utf8"))?.[1]) / 1024);
 }
