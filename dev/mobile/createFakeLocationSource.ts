@@ -21,10 +21,10 @@ async function findCurrentSite({
   clock
 }: AppServices): Promise<Coordinates> {
   const { orgId } = session.store.getState();
-  const statusOptions = buildQueryOptions(apiClient, orgId, clockRoutes.getClockStatus, {});
-  if (!queryClient.getQueryState(statusOptions.queryKey)) return demoSites.tower;
-  const status = (await queryClient.ensureQueryData(statusOptions)) as ClockStatus;
-  const jobsOptions = buildQueryOptions(
+  const statusQueryOptions = buildQueryOptions(apiClient, orgId, clockRoutes.getClockStatus, {});
+  if (!queryClient.getQueryState(statusQueryOptions.queryKey)) return demoSites.tower;
+  const status = (await queryClient.ensureQueryData(statusQueryOptions)) as ClockStatus;
+  const jobsQueryOptions = buildQueryOptions(
     apiClient,
     orgId,
     clockRoutes.listClockJobs,
@@ -32,7 +32,7 @@ async function findCurrentSite({
     "complete"
   );
   const jobs = [
-    ...((await queryClient.ensureQueryData(jobsOptions)) as Page<ClockJob>).items,
+    ...((await queryClient.ensureQueryData(jobsQueryOptions)) as Page<ClockJob>).items,
     ...status.jobs
   ];
   const now = clock.getTime().at;

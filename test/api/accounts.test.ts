@@ -145,11 +145,11 @@ describe("changing credentials", () => {
 
   test("a password change needs the current password and revokes the other tokens", async () => {
     const otherDevice = createApiCaller(server.url, (await signIn(testPassword)).body);
-    const changePassword = (currentPassword) =>
+    const sendPasswordChange = (currentPassword) =>
       employee.send(accountRoutes.changePassword, { body: { currentPassword, newPassword } });
-    expect((await changePassword(null)).body.code).toBe("reauthentication_required");
-    expect((await changePassword("wrong-password")).body.code).toBe("wrong_password");
-    expect((await changePassword(testPassword)).status).toBe(200);
+    expect((await sendPasswordChange(null)).body.code).toBe("reauthentication_required");
+    expect((await sendPasswordChange("wrong-password")).body.code).toBe("wrong_password");
+    expect((await sendPasswordChange(testPassword)).status).toBe(200);
     expect((await otherDevice.send(accountRoutes.getUser)).status).toBe(401);
     expect((await employee.send(accountRoutes.getUser)).status).toBe(200);
     expect((await signIn(newPassword)).status).toBe(200);
