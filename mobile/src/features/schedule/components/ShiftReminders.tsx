@@ -1,7 +1,7 @@
 import { clockRoutes } from "@crewpost/core/clock/routes";
-import { listShiftReminders } from "@crewpost/core/schedule/shiftReminders";
+import { listShiftReminders, type ShiftReminder } from "@crewpost/core/schedule/shiftReminders";
 import { getElapsedMs } from "@crewpost/core/time/durations";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useApiQuery } from "../../../shared/api/useApiQuery";
 import { localNotifier } from "../../../shared/device/localNotifier";
 import { formatTime } from "../../../shared/i18n/format";
@@ -21,19 +21,23 @@ export default function ShiftReminders(): null {
     useHasAccess(clockRoutes.getClockStatus.access) ? {} : null
   ).data;
   const { permission } = useReminderPermission();
+  const [mountedAt] = useState(() => clock.getTime().at);
+  // Compared by value: rescheduling on every retry of a queued punch would cancel a reminder that has just come due.
+  const remindersJson = JSON.stringify(listShiftReminders(shifts, clockStatus, mountedAt));
 
   useEffect(() => {
     if (permission !== "granted") return;
     const now = clock.getTime().at;
-    const notifications = listShiftReminders(shifts, clockStatus, now).map(
-      ({ kind, remindAt, shiftTime, jobName, timezone }) => ({
+    const reminders: ShiftReminder[] = JSON.parse(remindersJson);
+    const notifications = reminders
+      .filter(({ remindAt }) => remindAt > now)
+      .map(({ kind, remindAt, shiftTime, jobName, timezone }) => ({
         title: t(`schedule.reminders.${kind}Title`, { time: formatTime(shiftTime, timezone) }),
         body: t(`schedule.reminders.${kind}Body`, { jobName }),
         delayMs: getElapsedMs(now, remindAt)
-      })
-    );
+      }));
     localNotifier.replaceNotifications(notifications).catch(console.error);
-  }, [permission, shifts, clockStatus, clock, t]);
+  }, [permission, remindersJson, clock, t]);
 
   return null;
 }
