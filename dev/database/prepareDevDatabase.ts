@@ -21,10 +21,12 @@ async function hasTables(databaseUrl: string): Promise<boolean> {
 export function prepareDevDatabase(shouldReset = false): Promise<void> {
   const databaseName = decodeURIComponent(new URL(devDatabaseUrl).pathname.slice(1));
   return runAsDatabaseAdmin(async (client) => {
-    if (!shouldReset && (await hasDatabase(client, databaseName)) && (await hasTables(devDatabaseUrl)))
-      return;
+    if (shouldReset) await dropDatabase(client, databaseName);
+    const isExisting = await hasDatabase(client, databaseName);
+    if (isExisting && (await hasTables(devDatabaseUrl))) return;
     console.log("Creating the demo data…");
-    await dropDatabase(client, databaseName);
-    await createPopulatedDatabase(client, databaseName, seedDemoData);
+    await (isExisting
+      ? seedDemoData(devDatabaseUrl)
+      : createPopulatedDatabase(client, databaseName, seedDemoData));
   });
 }
