@@ -47,7 +47,7 @@ for (const version of storedVersions) {
     const { db } = server;
     expect(
       await db.selectFrom("tickets").selectAll().where("title", "=", "Stored ticket").execute()
-    ).toMatchObject([{ status: "signed", photos: [expect.any(String)] }]);
+    ).toMatchObject([{ status: "signed", photoIds: [expect.any(String)] }]);
     expect(
       await db.selectFrom("requests").select("kind").where("description", "=", "Stored request").execute()
     ).toEqual([{ kind: "supplies" }]);

@@ -3,6 +3,7 @@ import { FlashList } from "@shopify/flash-list";
 import { Activity, type ReactNode, useEffect, useState } from "react";
 import { Platform, View } from "react-native";
 import type { ApiQuery } from "../api/useApiQuery";
+import ListCell from "./ListCell";
 import QueryView from "./QueryView";
 import ScreenFrame, { getColumnClass, type ScreenFrameProps } from "./ScreenFrame";
 import { useRefreshControl } from "./useRefreshControl";
@@ -42,6 +43,7 @@ export default function ListScreen<Item extends { id: string }>({
           data={heldItems ?? items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <View className={`pt-2.5 ${columnClass}`}>{renderItem(item)}</View>}
+          CellRendererComponent={ListCell}
           onEndReached={query.loadNextPage}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
