@@ -5,6 +5,7 @@ import { scheduleRoutes } from "@crewpost/core/schedule/routes";
 import { createApiCaller } from "@crewpost/dev/api/createApiCaller";
 import { setUpOrganisation } from "@crewpost/dev/api/setUpOrganisation";
 import { startServerProcess } from "@crewpost/dev/server/startServerProcess";
+import { writePunchResult } from "@crewpost/server/features/clock/writePunchResult";
 import { beforeEach, describe, expect, onTestFinished, test } from "vitest";
 import { openSocket } from "../support/openSocket";
 import { registerTestServer } from "../support/registerTestServer";
@@ -80,6 +81,44 @@ describe("replays", () => {
     expect(await sendPunch(secondIn)).toMatchObject({ status: 409, body: { code: "already_clocked_in" } });
     expect(await listStatuses()).toEqual(["in accepted", "in conflict"]);
   });
+});
+
+describe("punches that arrive together", () => {
+  test("the same punch sent four times is stored once and answered 201 once", async () => {
+    await createPunch("in", "2027-01-12T20:00:00Z");
+    const punch = buildPunch("out", now);
+    const results = await Promise.all([1, 2, 3, 4].map(() => sendPunch(punch)));
+    expect(results.map(({ status }) => status).sort()).toEqual([200, 200, 200, 201]);
+    expect(await listStatuses()).toEqual(["in accepted", "out accepted"]);
+  });
+
+  test.each(["refers to a deleted shift", "waits for an edit's lock"])(
+    "one that %s does not hold back the rest of its batch",
+    async (problem) => {
+      const { pool } = server.dependencies.database;
+      const coworker = await organisation.createMember("employee", { jobIds: [job.id] });
+      const inPunch = await createPunch("in", now);
+      const coworkerInPunch = await coworker.call(clockRoutes.createPunch, { body: buildPunch("in", now) });
+      const isLocked = problem.includes("lock");
+      const lockClient = await pool.connect();
+      await lockClient.query("begin");
+      if (isLocked)
+        await lockClient.query("select from punch_versions where employee_id = $1 for update", [employee.id]);
+      const writeOutPunch = (fields) =>
+        writePunchResult(
+          pool,
+          { punch: { ...fields, id: randomUUID(), type: "out", outReason: "break" }, changedPunches: [] },
+          { orgId: organisation.orgId, version: 1, requestHash: "" }
+        );
+
+      const problemResult = writeOutPunch({ ...inPunch, shiftId: isLocked ? null : randomUUID() }).catch(
+        ({ code }) => code
+      );
+      expect(await writeOutPunch(coworkerInPunch)).toBe(true);
+      lockClient.release(true);
+      expect(await problemResult).toBe(isLocked || "23503");
+    }
+  );
 });
 
 describe("order", () => {

@@ -6,7 +6,8 @@ import { clampToNow } from "@crewpost/core/time/clampToNow";
 import { includeShiftJobs, isJobInScope } from "../../shared/authorization/scope";
 import type { HandlerContext } from "../../shared/http/bindRoute";
 import { createIdConflictError, hashRequest } from "../../shared/http/idempotency";
-import { readPunchSnapshot, writePunchResult } from "./punchStatements";
+import { readPunchSnapshot } from "./readPunchSnapshot";
+import { writePunchResult } from "./writePunchResult";
 
 type PunchRequest = HandlerContext<typeof clockRoutes.createPunch>;
 
@@ -47,7 +48,12 @@ async function storePunch(context: PunchRequest): Promise<Punch> {
     });
     if (!result) throw createNotFoundError("job", body.jobId);
 
-    if (await writePunchResult(pool, member, result, snapshot.version, requestHash)) {
+    const writeFields = {
+      orgId: member.orgId,
+      version: snapshot.version,
+      requestHash: `\\x${requestHash.toString("hex")}`
+    };
+    if (await writePunchResult(pool, result, writeFields)) {
       context.publishChange(ownPunchTopic, { membershipIds: [member.id] });
       for (const { jobId } of [result.punch, ...result.changedPunches])
         context.publishChange(punchTopic, { jobId });
