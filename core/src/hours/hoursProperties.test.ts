@@ -3,8 +3,9 @@ import { expect, test } from "vitest";
 import { HttpError } from "../api/errors";
 import { applyPunch } from "../clock/applyPunch";
 import { applyPunchChange } from "./applyPunchChange";
+import { findNextRowChange } from "./findNextRowChange";
 import { buildTimesheetRows } from "./timesheetRows";
-import { buildTimesheet } from "./timesheets";
+import { buildTimesheets } from "./timesheets";
 import { getPayPeriod } from "./workweeks";
 
 const now = "2027-04-01T00:00:00.000Z";
@@ -22,7 +23,7 @@ const shifts = [
   { id: "night", jobId: "job0", start: "2027-03-14T04:00:00.000Z", end: "2027-03-14T09:00:00.000Z" }
 ];
 // The times below span the start of a workweek, at 06:00Z, and a clock change, at 08:00Z.
-const { workweeks } = getPayPeriod(
+const period = getPayPeriod(
   { weekStart: "2027-03-07", weekCount: 2 },
   { timezone: "America/Chicago", workweekStartDay: 0 }
 );
@@ -66,8 +67,7 @@ function storeChange(punches, operations) {
 }
 
 function listWeeklySeconds(punches) {
-  const rows = buildTimesheetRows(buildRecords(punches), now);
-  return workweeks.map((workweek) => buildTimesheet(employee, rows, workweek, now).paidSeconds);
+  return buildTimesheets(buildRecords(punches), period, now).map(({ paidSeconds }) => paidSeconds);
 }
 
 /** Reads the stored pairing without the code under test. */
@@ -160,4 +160,21 @@ test("after any punches and edits, none is lost, the accepted ones alternate, an
     { seed: 20270314, numRuns: 2000 }
   );
   expect(statusesSeen).toEqual(new Set(["accepted", "conflict", "duplicate", "dismissed", "voided"]));
+});
+
+test("timesheets stay the same until the next row change", () => {
+  fc.assert(
+    fc.property(fc.array(fc.record(punchFields), { maxLength: 6 }), fc.nat(150), (inputs, stepIndex) => {
+      const records = buildRecords(
+        inputs.map((input, index) => ({ ...input, id: `tapped${index}` })).reduce(storePunch, [])
+      );
+      const computedAt = convertToInstant(stepIndex);
+      const changeAt = findNextRowChange(records, period, computedAt) ?? now;
+      const lastValidInstant = new Date(Date.parse(changeAt) - 1).toISOString();
+      expect(buildTimesheets(records, period, lastValidInstant)).toEqual(
+        buildTimesheets(records, period, computedAt)
+      );
+    }),
+    { seed: 20270108, numRuns: 3000 }
+  );
 });

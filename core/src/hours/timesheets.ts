@@ -1,7 +1,8 @@
 import { calculateOvertimeSeconds, sumPaidSeconds } from "./paidTime";
 import type { TimesheetListItem, TimesheetRow } from "./schemas";
 import { isInDateRange, type TimeRecords } from "./timeRecords";
-import type { Workweek } from "./workweeks";
+import { buildTimesheetRows } from "./timesheetRows";
+import type { PayPeriod, Workweek } from "./workweeks";
 
 /** Tells whether the reader may see more than the times of work at a job. */
 export type JobFilter = (jobId: string) => boolean;
@@ -59,4 +60,10 @@ export function buildTimesheet(
     overtimeSeconds: calculateOvertimeSeconds(paidSeconds),
     rows: rows.filter((row) => isRowInWorkweek(row, workweek, now))
   };
+}
+
+/** One timesheet for each workweek of `period`. */
+export function buildTimesheets(records: TimeRecords, period: PayPeriod, now: string): TimesheetListItem[] {
+  const rows = buildTimesheetRows(records, now);
+  return period.workweeks.map((workweek) => buildTimesheet(records.employee, rows, workweek, now));
 }

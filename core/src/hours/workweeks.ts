@@ -20,6 +20,7 @@ export function getWorkweek(date: string, { timezone, workweekStartDay }: Workwe
 }
 
 export interface PayPeriod extends DateRange {
+  timezone: string;
   workweeks: Workweek[];
 }
 
@@ -31,6 +32,7 @@ export function getPayPeriod(
   return {
     from,
     to: addDays(from, 7 * weekCount - 1),
+    timezone: settings.timezone,
     workweeks: Array.from({ length: weekCount }, (_value, index) =>
       getWorkweek(addDays(from, 7 * index), settings)
     )

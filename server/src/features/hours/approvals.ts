@@ -9,6 +9,7 @@ import { getLocalDate } from "@crewpost/core/time/zones";
 import { matchesJobScope } from "../../shared/authorization/scope";
 import type { HandlerContext, MemberContext } from "../../shared/http/bindRoute";
 import { incrementPunchVersions } from "./incrementPunchVersions";
+import { incrementTimesheetVersions } from "./incrementTimesheetVersions";
 import { insertTimeEvents, type NewTimeEvent } from "./insertTimeEvents";
 import { loadEmployeeRecords } from "./loadTimeRecords";
 import { getEmployee, requireManageableTime } from "./timekeepingScope";
@@ -96,7 +97,7 @@ export async function reviewShift(
 export async function approveWeek(
   context: HandlerContext<typeof hoursRoutes.approveWeek>
 ): Promise<{ approvedCount: number }> {
-  const { member, body } = context;
+  const { db, member, body } = context;
   const period = getPayPeriod(body, member.organisation);
   const jobIds = await resolveJobIds(context, body.jobId);
   const membershipIds: string[] = [];
@@ -112,6 +113,7 @@ export async function approveWeek(
     await insertTimeEvents(context, events);
     approvedCount += events.length;
   }
+  await incrementTimesheetVersions(db, membershipIds);
   context.publishChange(timeReviewTopic, { jobId: body.jobId, membershipIds });
   return { approvedCount };
 }

@@ -17,6 +17,7 @@ import type { HandlerContext, MemberContext } from "../../shared/http/bindRoute"
 import { changePunches } from "./changePunches";
 import { selectCorrections } from "./correctionQueries";
 import { incrementPunchVersions } from "./incrementPunchVersions";
+import { incrementTimesheetVersions } from "./incrementTimesheetVersions";
 import { notifyEmployee } from "./notifyEmployee";
 import { requireManageableTime } from "./timekeepingScope";
 
@@ -53,6 +54,7 @@ export async function createCorrection(
       createdAt: now
     })
     .execute();
+  await incrementTimesheetVersions(db, [member.id]);
   context.publishChange(timeReviewTopic, { jobId, membershipIds: [member.id] });
   return selectCorrections(db).where("id", "=", body.id).executeTakeFirstOrThrow();
 }

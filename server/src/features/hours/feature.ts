@@ -5,7 +5,9 @@ import { approveEntry, approveWeek, reopenEntry, reviewShift } from "./approvals
 import { changePunches } from "./changePunches";
 import { answerCorrection, createCorrection, listPendingCorrections } from "./corrections";
 import { getTimesheet, getTimesheetDay, listTimeEntries } from "./employeeTimeQueries";
+import { incrementTimesheetVersions } from "./incrementTimesheetVersions";
 import { notifyEmployee } from "./notifyEmployee";
+import { refreshSummariesTask } from "./refreshSummariesTask";
 import { getTimekeepingSummary, listTimesheets } from "./timekeepingQueries";
 
 export const hoursFeature: ServerFeature = {
@@ -27,5 +29,20 @@ export const hoursFeature: ServerFeature = {
     bindRoute(hoursRoutes.createCorrection, createCorrection),
     bindRoute(hoursRoutes.listPendingCorrections, listPendingCorrections),
     bindRoute(hoursRoutes.answerCorrection, answerCorrection)
-  ]
+  ],
+  tasks: [refreshSummariesTask],
+  listeners: {
+    // A job's time zone decides the date, and so the workweek, under which a row is listed.
+    async jobTimeZonesChanged({ db, member }) {
+      const members = await db
+        .selectFrom("memberships")
+        .select("id")
+        .where("orgId", "=", member.orgId)
+        .execute();
+      await incrementTimesheetVersions(
+        db,
+        members.map(({ id }) => id)
+      );
+    }
+  }
 };

@@ -1,32 +1,29 @@
 import type { Page } from "@crewpost/core/api/list";
-import { addSeconds } from "@crewpost/core/hours/paidTime";
+import { sumJobTotals } from "@crewpost/core/hours/jobTotals";
 import type { hoursRoutes } from "@crewpost/core/hours/routes";
 import type { TimekeepingSummary, TimesheetListItem, TimesheetRow } from "@crewpost/core/hours/schemas";
-import { summarizeTimesheets } from "@crewpost/core/hours/summarizeTimesheets";
 import { canManageTimeOf } from "@crewpost/core/hours/timeRecords";
 import { getPayPeriod } from "@crewpost/core/hours/workweeks";
 import { matchesPersonSearch } from "../../shared/database/expressions";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { HandlerContext } from "../../shared/http/bindRoute";
 import { hasWholeOrganisation, selectEmployees } from "./timekeepingScope";
-import {
-  employeeBatchSize,
-  iterateTimesheets,
-  loadScreenTimesheets,
-  resolveJobIds
-} from "./timesheetBatches";
+import { employeeBatchSize, limitScreenBatches, loadTimesheets, resolveJobIds } from "./timesheetBatches";
+import { loadEmployeeTotals, mayHaveRows } from "./timesheetSummaries";
 
 const employeeSortKeys = ["sortName", "id"] as const;
 
-/** Exceptions are derived on reading, so this scans employees by name until the page is full. */
+/** Exceptions are derived on reading, so this scans the possible matches by name until the page is full. */
 export async function listTimesheets(
   context: HandlerContext<typeof hoursRoutes.listTimesheets>
 ): Promise<Page<TimesheetListItem>> {
-  const { db, member, query } = context;
+  const { db, member, query, now } = context;
   const { date, status, exception, search = "", limit } = query;
   const period = getPayPeriod(query, member.organisation);
   const jobIds = await resolveJobIds(context, query.jobId);
-  const employees = selectEmployees(db, member, period, jobIds).where(matchesPersonSearch(search));
+  const employees = selectEmployees(db, member.orgId, period, jobIds)
+    .where(matchesPersonSearch(search))
+    .where(mayHaveRows({ db, orgId: member.orgId, now }, period, query));
   const matchesFilters = (row: TimesheetRow): boolean =>
     (!date || row.date === date) &&
     (!status || row.status === status) &&
@@ -36,7 +33,8 @@ export async function listTimesheets(
   let { cursor } = query;
   do {
     const batch = await fetchPage(employees, { cursor, limit: employeeBatchSize }, employeeSortKeys);
-    for (const { timesheets } of await loadScreenTimesheets(context, batch.items, { period, jobIds })) {
+    const loadedBatch = await limitScreenBatches(loadTimesheets, context, batch.items, { period, jobIds });
+    for (const { timesheets } of loadedBatch) {
       const timesheet = timesheets[0] as TimesheetListItem;
       const rows = timesheet.rows.filter(matchesFilters);
       if (rows.length > 0) items.push({ ...timesheet, rows });
@@ -53,32 +51,12 @@ export async function listTimesheets(
 export async function getTimekeepingSummary(
   context: HandlerContext<typeof hoursRoutes.getTimekeepingSummary>
 ): Promise<TimekeepingSummary> {
-  const { db, member, query } = context;
+  const { db, member, query, now } = context;
   const period = getPayPeriod(query, member.organisation);
   const jobIds = await resolveJobIds(context, query.jobId);
-  const summary: TimekeepingSummary = {
-    employeeCount: 0,
-    paidSeconds: 0,
-    unapprovedSeconds: 0,
-    openCount: 0,
-    exceptionCount: 0,
-    approvableCount: 0,
-    countsByException: {},
+  const employees = await loadEmployeeTotals({ db, orgId: member.orgId, now }, { period, jobIds });
+  return {
+    ...sumJobTotals(employees, jobIds, (employeeId) => canManageTimeOf(member, employeeId)),
     isWholeOrganisation: await hasWholeOrganisation(db, member, period)
   };
-  for await (const batch of iterateTimesheets(context, { period, jobIds }, loadScreenTimesheets)) {
-    for (const { records, timesheets } of batch) {
-      const { rows, ...totals } = summarizeTimesheets(timesheets);
-      summary.employeeCount += 1;
-      summary.paidSeconds = addSeconds(summary.paidSeconds, totals.paidSeconds);
-      summary.unapprovedSeconds = addSeconds(summary.unapprovedSeconds, totals.unapprovedSeconds);
-      summary.openCount += totals.openCount;
-      summary.exceptionCount += totals.exceptionCount;
-      if (canManageTimeOf(member, records.employee.id))
-        summary.approvableCount += rows.filter(({ status }) => status === "ready").length;
-      for (const exception of rows.flatMap(({ exceptions }) => exceptions))
-        summary.countsByException[exception] = (summary.countsByException[exception] ?? 0) + 1;
-    }
-  }
-  return summary;
 }

@@ -10,26 +10,26 @@ import type { DB } from "../../shared/database/schema.generated";
 export type Employee = TimeRecords["employee"];
 
 /**
- * The member and the people who share one of `jobIds`: by assignment, or by a punch, shift or pending correction
- * there in `range`. Null stands for every job. Former staff are included, because their hours must still be paid.
+ * The people who work at one of `jobIds`: by assignment, or by a punch, shift or pending correction there in
+ * `range`. Null stands for every job. Former staff are included, because their hours must still be paid.
  */
 export function selectEmployees(
   db: Db,
-  member: Member,
+  orgId: string,
   range: DateRange,
-  jobIds = member.jobIds
+  jobIds: readonly string[] | null
 ): SelectQueryBuilder<DB, "memberships", Employee> {
   const employees = db
     .selectFrom("memberships")
     .select(["id", "name", "employeeNumber"])
-    .where("orgId", "=", member.orgId)
+    .where("orgId", "=", orgId)
     .where(
       sql<boolean>`(role <> 'customer' or (select true from punch_versions where employee_id = memberships.id))`
     );
   if (!jobIds) return employees;
   const { start, end } = getWidestInterval(range);
   const isAtJobs = isAnyOf("jobId", jobIds);
-  return employees.where(sql<boolean>`memberships.id = any(${member.id}::uuid || array(
+  return employees.where(sql<boolean>`memberships.id = any(array(
     select membership_id from membership_jobs where ${isAtJobs}
     union select employee_id from punches where ${isAtJobs} and at between ${start} and ${end}
     union select employee_id from shifts
@@ -39,7 +39,7 @@ export function selectEmployees(
 }
 
 export function getEmployee(db: Db, member: Member, employeeId: string, range: DateRange): Promise<Employee> {
-  return selectEmployees(db, member, range, employeeId === member.id ? null : member.jobIds)
+  return selectEmployees(db, member.orgId, range, employeeId === member.id ? null : member.jobIds)
     .where("id", "=", employeeId)
     .executeTakeFirstOrThrow(() => createNotFoundError("employee", employeeId));
 }

@@ -1,7 +1,6 @@
 import type { TimesheetListItem } from "@crewpost/core/hours/schemas";
 import type { TimeRecords } from "@crewpost/core/hours/timeRecords";
-import { buildTimesheetRows } from "@crewpost/core/hours/timesheetRows";
-import { buildTimesheet } from "@crewpost/core/hours/timesheets";
+import { buildTimesheets } from "@crewpost/core/hours/timesheets";
 import type { PayPeriod } from "@crewpost/core/hours/workweeks";
 import pLimit from "p-limit";
 import { getJobInScope } from "../../shared/authorization/scope";
@@ -15,8 +14,11 @@ export const employeeBatchSize = 40;
 /** Lets PostgreSQL read the next batches while this process works on one. */
 const concurrentBatchCount = 3;
 
-/** Shared by every Timekeeping screen that this process serves, so that punches always find a free connection. */
-const limitScreenBatches = pLimit(2);
+/**
+ * Shared by every Timekeeping screen that this process serves, so that punches always find a free connection. Requests
+ * take turns by batch, so a long scan does not block a short one.
+ */
+export const limitScreenBatches = pLimit(2);
 
 export interface TimesheetSelection {
   period: PayPeriod;
@@ -39,40 +41,39 @@ export async function resolveJobIds(
 }
 
 /** Leaves out the employees who have no row at the selected jobs. */
-async function loadTimesheets(
+export async function loadTimesheets(
   { db, now }: MemberContext,
   employees: readonly Employee[],
   { period, jobIds }: TimesheetSelection
 ): Promise<EmployeeTimesheets[]> {
   const selectedJobIds = jobIds && new Set<string | null>(jobIds);
   return (await loadTimeRecords(db, employees, period)).flatMap((records) => {
-    const rows = buildTimesheetRows(records, now);
-    const timesheets = period.workweeks.map((workweek) => {
-      const timesheet = buildTimesheet(records.employee, rows, workweek, now);
-      return { ...timesheet, rows: timesheet.rows.filter(({ jobId }) => selectedJobIds?.has(jobId) ?? true) };
-    });
+    const timesheets = buildTimesheets(records, period, now).map((timesheet) => ({
+      ...timesheet,
+      rows: timesheet.rows.filter(({ jobId }) => selectedJobIds?.has(jobId) ?? true)
+    }));
     return timesheets.some((timesheet) => timesheet.rows.length > 0) ? { records, timesheets } : [];
   });
 }
 
-/** `loadTimesheets` for requests that screens repeat. They take turns by batch, so a long scan does not block a short one. */
-export const loadScreenTimesheets: typeof loadTimesheets = (...parameters) =>
-  limitScreenBatches(loadTimesheets, ...parameters);
-
 /** Yields the timesheets of everyone at the selected jobs, by name, one batch at a time. */
 export async function* iterateTimesheets(
   context: MemberContext,
-  selection: TimesheetSelection,
-  loadBatch = loadTimesheets
+  selection: TimesheetSelection
 ): AsyncGenerator<EmployeeTimesheets[]> {
-  const employees = await selectEmployees(context.db, context.member, selection.period, selection.jobIds)
+  const employees = await selectEmployees(
+    context.db,
+    context.member.orgId,
+    selection.period,
+    selection.jobIds
+  )
     .orderBy("sortName")
     .orderBy("id")
     .execute();
   const pendingBatches: Promise<EmployeeTimesheets[]>[] = [];
   try {
     for (let index = 0; index < employees.length; index += employeeBatchSize) {
-      const batch = loadBatch(context, employees.slice(index, index + employeeBatchSize), selection);
+      const batch = loadTimesheets(context, employees.slice(index, index + employeeBatchSize), selection);
       // A failure is thrown when the batch's turn comes; until then it must not count as unhandled.
       batch.catch(() => undefined);
       if (pendingBatches.push(batch) === concurrentBatchCount) yield* pendingBatches.splice(0, 1);

@@ -6,6 +6,7 @@ import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { DB } from "../../shared/database/schema.generated";
 import type { MemberContext } from "../../shared/http/bindRoute";
+import { incrementTimesheetVersions } from "../hours/incrementTimesheetVersions";
 import { shiftColumns } from "./shiftColumns";
 
 export interface StoredShift extends Shift {
@@ -86,6 +87,10 @@ export async function insertShifts(db: Db, orgId: string, shifts: readonly Store
       db
     );
   }
+  await incrementTimesheetVersions(
+    db,
+    shifts.map(({ employeeId }) => employeeId)
+  );
 }
 
 export async function updateShifts(db: Db, shifts: readonly StoredShift[]): Promise<void> {
@@ -95,10 +100,19 @@ export async function updateShifts(db: Db, shifts: readonly StoredShift[]): Prom
     shifts.map(({ id }) => id)
   );
   // shifts_no_overlap is checked row by row, so a moved shift would clash with a neighbour that has yet to move.
-  await db.updateTable("shifts").set({ status: "cancelled" }).where(isUpdated).execute();
+  const previousShifts = await db
+    .updateTable("shifts")
+    .set({ status: "cancelled" })
+    .where(isUpdated)
+    .returning("employeeId")
+    .execute();
   await sql`
     update shifts set employee_id = "employeeId", start_at = start, end_at = "end", status = shift.status,
       series_id = "seriesId", series_date = "seriesDate", is_detached = "isDetached",
       no_show_alerted_at = case when start <= start_at then no_show_alerted_at end
     from ${buildRecordSet(shifts)} where shifts.id = shift.id and ${isUpdated}`.execute(db);
+  await incrementTimesheetVersions(
+    db,
+    [...previousShifts, ...shifts].map(({ employeeId }) => employeeId)
+  );
 }
