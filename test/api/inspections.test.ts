@@ -278,6 +278,12 @@ describe("the report", () => {
       expect(text).toContain(expectedText);
   });
 
+  test("prints emoji, Chinese, Japanese and Korean as text", async () => {
+    const comment = "Bien 👍🏽🧹 地板很干净 きれいです 깨끗합니다";
+    const text = await readReportText(await site.submitScores([{ score: 5, comment }]), "en");
+    expect(text.replaceAll(" ", "")).toContain("Bien👍🏽🧹地板很干净きれいです깨끗합니다");
+  });
+
   test("loses no word of comments that run across pages", async () => {
     const template = await createTemplate(site.admin, { items: generateTemplateItems(10) });
     const inspection = await site.submitScores(

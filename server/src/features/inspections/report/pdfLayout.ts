@@ -1,10 +1,10 @@
 // Lengths are in PDF points, on a US Letter page.
-import { readFileSync } from "node:fs";
-import { createRequire } from "node:module";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import type { Grade } from "@crewpost/core/inspections/scoring";
-import { create as parseFont } from "fontkit";
+import type { Font } from "fontkit";
 import PDFDocument from "pdfkit";
+import { primaryFonts, splitTextRuns, type TextRun } from "./fonts";
+import { wrapText } from "./wrapText";
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -28,21 +28,6 @@ export const gradeColors: Record<Grade, { strong: string; soft: string }> = {
   poor: { strong: "#b91c1c", soft: "#fee2e2" }
 };
 
-/** Parsing a font blocks the event loop for about 30 ms, so all reports share one parsed copy. */
-function openInterFont(weight: string): PDFKit.Mixins.PDFFontSource {
-  const filePath = createRequire(import.meta.url).resolve(
-    `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`
-  );
-  // pdfkit accepts a fontkit font, which its type declarations omit.
-  return parseFont(readFileSync(filePath)) as unknown as PDFKit.Mixins.PDFFontSource;
-}
-
-const fonts = {
-  regular: openInterFont("400Regular"),
-  strong: openInterFont("600SemiBold"),
-  heavy: openInterFont("800ExtraBold")
-};
-
 const textStyles = {
   title: { font: "heavy", size: 22 },
   heading: { font: "heavy", size: 14 },
@@ -50,7 +35,7 @@ const textStyles = {
   body: { font: "regular", size: 10 },
   label: { font: "strong", size: 8.5 },
   caption: { font: "regular", size: 8.5 }
-} satisfies Record<string, { font: keyof typeof fonts; size: number }>;
+} satisfies Record<string, { font: keyof typeof primaryFonts; size: number }>;
 
 interface TextOptions {
   x?: number;
@@ -64,15 +49,25 @@ interface TextOptions {
 
 const lineGap = 2;
 
+function selectFont(pdf: Pdf, font: Font, size: number): Pdf {
+  // pdfkit accepts a fontkit font, which its type declarations omit.
+  return pdf.font(font as unknown as PDFKit.Mixins.PDFFontSource, size);
+}
+
 export async function createPdf(options: Pick<PDFKit.PDFDocumentOptions, "info" | "lang">): Promise<Pdf> {
   const pdf = new PDFDocument({ ...options, size: "LETTER", margin: pageMargin, bufferPages: true });
-  for (const [name, font] of Object.entries(fonts)) {
+  for (const font of Object.values(primaryFonts)) {
     await yieldToEventLoop();
     // A font's tables are parsed at its first use. Measuring here parses one font per turn of the event loop.
-    pdf.registerFont(name, font).font(name).widthOfString("Aa");
+    selectFont(pdf, font, textStyles.body.size).widthOfString("Aa");
   }
   await yieldToEventLoop();
   return pdf;
+}
+
+/** The fonts have no glyph for a tab, another control character or a direction mark. */
+function removeUnprintableCharacters(text: string): string {
+  return text.replace(/[^\P{Cc}\n]/gu, " ").replace(/\p{Bidi_Control}/gu, "");
 }
 
 /** Writes wrapped text and leaves `pdf.y` below it. */
@@ -89,14 +84,29 @@ export function writeText(
     maxLineCount
   }: TextOptions = {}
 ): void {
-  const { font, size } = textStyles[style];
-  pdf.font(font, size).fillColor(color ?? (style === "caption" ? palette.muted : palette.main));
-  const truncation = maxLineCount && {
-    height: (maxLineCount + 0.5) * (pdf.currentLineHeight(true) + lineGap),
-    ellipsis: true
-  };
-  // The font has no glyph for a tab or another control character.
-  pdf.text(text.replace(/[^\P{Cc}\n]/gu, " "), x, y, { width, align, lineGap, ...truncation });
+  const { size } = textStyles[style];
+  const primaryFont = primaryFonts[textStyles[style].font];
+  const lineHeight = selectFont(pdf, primaryFont, size).currentLineHeight(true);
+  const ascent = (primaryFont.ascent / primaryFont.unitsPerEm) * size;
+  const measureRun = (run: TextRun): number => selectFont(pdf, run.font, size).widthOfString(run.text);
+  const measureWidth = (part: string): number =>
+    splitTextRuns(part, primaryFont).reduce((sum, run) => sum + measureRun(run), 0);
+
+  pdf.y = y;
+  for (const line of wrapText(removeUnprintableCharacters(text), measureWidth, width, maxLineCount)) {
+    if (!maxLineCount) reserveHeight(pdf, lineHeight);
+    const top: number = pdf.y;
+    let left = align ? x + (width - measureWidth(line)) / (align === "center" ? 2 : 1) : x;
+    pdf.fillColor(color ?? (style === "caption" ? palette.muted : palette.main));
+    for (const run of splitTextRuns(line, primaryFont)) {
+      selectFont(pdf, run.font, size).text(run.text, left, top + ascent, {
+        lineBreak: false,
+        baseline: "alphabetic"
+      });
+      left += measureRun(run);
+    }
+    pdf.y = top + lineHeight + lineGap;
+  }
 }
 
 /** Starts a new page unless `height` still fits on this one. */
