@@ -1,4 +1,5 @@
 import { inspectionRoutes } from "@crewpost/core/inspections/routes";
+import { includePastJobs } from "../../shared/authorization/pastJobAssignments";
 import type { ServerFeature } from "../../shared/feature";
 import { bindRoute } from "../../shared/http/bindRoute";
 import {
@@ -14,17 +15,19 @@ import { submitInspection } from "./submitInspection";
 
 export const inspectionsFeature: ServerFeature = {
   routes: [
-    bindRoute(inspectionRoutes.createInspection, (context) => submitInspection(context, context.body)),
+    bindRoute(inspectionRoutes.createInspection, async (context) =>
+      submitInspection(await includePastJobs(context), context.body)
+    ),
     bindRoute(inspectionRoutes.listInspections, (context) => listInspections(context, context.query)),
     bindRoute(inspectionRoutes.listAwaitingSignature, (context) =>
       listAwaitingSignature(context, context.query)
     ),
     bindRoute(inspectionRoutes.getInspection, (context) => getInspection(context, context.params.id)),
-    bindRoute(inspectionRoutes.signInspection, (context) =>
-      signInspection(context, context.params.id, context.body)
+    bindRoute(inspectionRoutes.signInspection, async (context) =>
+      signInspection(await includePastJobs(context), context.params.id, context.body)
     ),
-    bindRoute(inspectionRoutes.signOffInspection, (context) =>
-      signOffInspection(context, context.params.id, context.body)
+    bindRoute(inspectionRoutes.signOffInspection, async (context) =>
+      signOffInspection(await includePastJobs(context), context.params.id, context.body)
     ),
     bindRoute(inspectionRoutes.getReport, (context) =>
       createReport(context, context.params.id, context.query.language)

@@ -1,5 +1,6 @@
 import { hasAccess } from "@crewpost/core/api/access";
 import { requestRoutes } from "@crewpost/core/requests/routes";
+import { includePastJobs } from "../../shared/authorization/pastJobAssignments";
 import type { ServerFeature } from "../../shared/feature";
 import { bindRoute } from "../../shared/http/bindRoute";
 import { getRequest, isRequestInScope, listRequests } from "./requestQueries";
@@ -9,7 +10,7 @@ export const requestsFeature: ServerFeature = {
   routes: [
     bindRoute(requestRoutes.listRequests, listRequests),
     bindRoute(requestRoutes.getRequest, (context) => getRequest(context, context.params.id)),
-    bindRoute(requestRoutes.createRequest, submitRequest),
+    bindRoute(requestRoutes.createRequest, async (context) => submitRequest(await includePastJobs(context))),
     bindRoute(requestRoutes.changeRequestStatus, changeRequestStatus)
   ],
   fileReadRules: {

@@ -1,6 +1,7 @@
 import { hasAccess } from "@crewpost/core/api/access";
 import { surveyRoutes } from "@crewpost/core/surveys/routes";
 import type { Survey } from "@crewpost/core/surveys/schemas";
+import { includePastJobs } from "../../shared/authorization/pastJobAssignments";
 import { requireJobsInScope } from "../../shared/authorization/requireJobsInScope";
 import { getJobInScope } from "../../shared/authorization/scope";
 import type { ServerFeature } from "../../shared/feature";
@@ -43,7 +44,9 @@ export const surveysFeature: ServerFeature = {
     bindRoute(surveyRoutes.closeSurvey, (context) => closeSurvey(context, context.params.id)),
 
     bindRoute(surveyRoutes.listSurveyAssignments, (context) => listAssignments(context, context.query)),
-    bindRoute(surveyRoutes.submitSurveyResponse, (context) => submitResponse(context, context.body)),
+    bindRoute(surveyRoutes.submitSurveyResponse, async (context) =>
+      submitResponse(await includePastJobs(context), context.body)
+    ),
     bindRoute(surveyRoutes.signSurveyResponse, (context) =>
       signResponse(context, context.params.id, { ...context.body, signerName: null })
     ),
