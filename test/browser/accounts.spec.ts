@@ -110,6 +110,7 @@ test("contact details are validated and saved, and a new address is confirmed by
   await getButton(page, /Change e-mail/).click();
   await fillFields(page, { "New e-mail": "new@example.com", "Current password": testPassword });
   await getButton(page, "Send confirmation link").click();
+  await page.waitForURL("**/app/me");
   await page.goto((await takeMail(server.inbox, "new@example.com", /Confirm/)).link);
   await getButton(page, "Confirm e-mail").click();
   await openTab(page, "Me");

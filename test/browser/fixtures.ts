@@ -54,14 +54,20 @@ export function openTab(page: Page, name: string) {
   return page.getByRole("tab", { name, exact: true }).click();
 }
 
-export async function selectOption(page: Page, fieldLabel: string, optionName: string) {
+/** A sheet rests below the window before it slides in, so Playwright would take its options for stable too early. */
+async function openOptionSheet(page: Page, fieldLabel: string) {
   await getButton(page, new RegExp(`^${fieldLabel}:`)).click();
+  await expect(page.getByRole("dialog")).toBeInViewport({ ratio: 0.99 });
+}
+
+export async function selectOption(page: Page, fieldLabel: string, optionName: string) {
+  await openOptionSheet(page, fieldLabel);
   await page.getByRole("dialog").getByRole("radio", { name: optionName }).click();
   await expect(page.getByRole("dialog")).toBeHidden();
 }
 
 export async function selectOptions(page: Page, fieldLabel: string, optionNames: string[]) {
-  await getButton(page, new RegExp(`^${fieldLabel}:`)).click();
+  await openOptionSheet(page, fieldLabel);
   for (const name of optionNames) await page.getByRole("dialog").getByRole("checkbox", { name }).click();
   await getButton(page, "Done").click();
   await expect(page.getByRole("dialog")).toBeHidden();
