@@ -51,10 +51,7 @@ export async function seedOrganisation(server: LocalServer): Promise<Demo> {
       email: assignment.email ?? `${foldText(assignment.name).replaceAll(" ", ".")}@crewpost.test`,
       employeeNumber: String(412 + index).padStart(4, "0"),
       phone: `+1312555${String(140 + index).padStart(4, "0")}`,
-      grants: [
-        ...defaultGrantsByRole.employee,
-        ...(assignment.email ? (["tickets.billable", "inspections.perform"] as const) : [])
-      ],
+      grants: [...defaultGrantsByRole.employee, ...(assignment.email ? (["tickets.billable"] as const) : [])],
       jobIds: assignment.sites.map((key) => jobs[key].id)
     });
     crew.push({ ...actor, assignment });

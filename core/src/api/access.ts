@@ -32,7 +32,7 @@ const customerGrants: readonly Grant[] = [
 ];
 
 export const defaultGrantsByRole: Record<Role, readonly Grant[]> = {
-  employee: ["clock", "jobs.view", "tickets.edit", "requests.submit", "pay.view"],
+  employee: ["clock", "jobs.view", "tickets.edit", "requests.submit", "inspections.perform", "pay.view"],
   supervisor: grants,
   customer: customerGrants,
   admin: grants
