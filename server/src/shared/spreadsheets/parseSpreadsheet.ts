@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { HttpError } from "@crewpost/core/api/errors";
 import { type ColumnSet, type ColumnValues, isColumnRequired } from "@crewpost/core/imports/columns";
 import { type ImportError, maxImportRowCount } from "@crewpost/core/imports/schemas";
@@ -22,6 +23,9 @@ interface ParsedSpreadsheet<Values> {
   skippedRowNumbers: number[];
 }
 
+/** Validating 20,000 rows takes seconds, during which the process must keep answering punches. */
+const rowCountPerYield = 50;
+
 const zipSignature = Buffer.from("PK\x03\x04");
 
 /** What people and exports write for "no value". In a column of numbers a dash may mean zero, so there it is an error. */
@@ -44,10 +48,10 @@ function detectDecimalCommas({ rows, delimiter, columnIndexesByKey }: Table, col
   return delimiter === ";" || [...columnIndexesByKey].some(hasDecimalComma);
 }
 
-function parseTable<Columns extends ColumnSet>(
+async function parseTable<Columns extends ColumnSet>(
   table: Table,
   columns: Columns
-): ParsedSpreadsheet<ColumnValues<Columns>> {
+): Promise<ParsedSpreadsheet<ColumnValues<Columns>>> {
   const { header, delimiter, columnIndexesByKey, ignoredHeadings } = table;
   const skippedRows = new Set(table.rows.filter((row) => isTotalRow(row) || isRepeatedHeader(row, table)));
   const rows = table.rows.filter((row) => !skippedRows.has(row));
@@ -62,7 +66,8 @@ function parseTable<Columns extends ColumnSet>(
   const records: SheetRecord<ColumnValues<Columns>>[] = [];
   const errors: ImportError[] = [];
 
-  for (const { rowNumber, cells } of rows) {
+  for (const [index, { rowNumber, cells }] of rows.entries()) {
+    if (index % rowCountPerYield === 0) await yieldToEventLoop();
     // An unquoted separator inside a value moves the values after it into the wrong columns.
     if (delimiter && (cells.length > expectedWidth || cells.slice(headerWidth).some(Boolean))) {
       errors.push({ rowNumber, column: null, code: "extra_values" });
@@ -102,8 +107,8 @@ export async function parseSpreadsheet<Columns extends ColumnSet>(
   try {
     const sheets = zipSignature.equals(content.subarray(0, zipSignature.length))
       ? await readWorkbook(content)
-      : [readCsv(content, (headings) => countKnownHeadings(headings, columns))];
-    return parseTable(findTable(sheets, columns), columns);
+      : [await readCsv(content, (headings) => countKnownHeadings(headings, columns))];
+    return await parseTable(findTable(sheets, columns), columns);
   } catch (error) {
     if (!(error instanceof SheetLayoutError)) throw error;
     return { records: [], errors: error.errors, ignoredHeadings: [], skippedRowNumbers: [] };

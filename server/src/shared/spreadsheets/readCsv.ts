@@ -1,5 +1,7 @@
+import { pipeline } from "node:stream/promises";
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { HttpError } from "@crewpost/core/api/errors";
-import { CsvError, type Options, parse } from "csv-parse/sync";
+import { CsvError, type Options, parse } from "csv-parse";
 import {
   type Cell,
   createRowLimitError,
@@ -18,6 +20,7 @@ const maxHeaderLength = 50_000;
 /** Includes the rows of bare separators that Excel writes for formatted empty cells. */
 const maxLineCount = 100_000;
 const maxRecordLength = 100_000;
+const chunkByteCount = 16 * 1024;
 
 const parserOptions: Options = {
   max_record_size: maxRecordLength,
@@ -57,7 +60,17 @@ function convertField(field: string): Cell | undefined {
   return text ? { type: "text", text } : undefined;
 }
 
-export function readCsv(content: Uint8Array, countKnownHeadings: (headings: string[]) => number): Sheet {
+async function* streamChunks(bytes: Buffer): AsyncGenerator<Buffer> {
+  for (let offset = 0; offset < bytes.length; offset += chunkByteCount) {
+    await yieldToEventLoop();
+    yield bytes.subarray(offset, offset + chunkByteCount);
+  }
+}
+
+export async function readCsv(
+  content: Uint8Array,
+  countKnownHeadings: (headings: string[]) => number
+): Promise<Sheet> {
   // Excel does not count a "sep=" line as a row.
   const text = decodeUtf8(content).replace(/^"?sep=."?(\r\n|\n|\r)/i, "");
   const delimiter = selectDelimiter(text, countKnownHeadings);
@@ -75,7 +88,8 @@ export function readCsv(content: Uint8Array, countKnownHeadings: (headings: stri
   }
 
   try {
-    parse(text, { ...parserOptions, delimiter, on_record: collectRecord });
+    const parser = parse({ ...parserOptions, delimiter, on_record: collectRecord });
+    await pipeline(streamChunks(Buffer.from(text)), parser.resume());
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const position = { rowNumber: recordCount + 1, column: null };
