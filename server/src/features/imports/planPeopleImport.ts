@@ -132,7 +132,7 @@ export const planPeopleImport: ImportPlanner<ImportValues<"people">> = async (co
     newCustomerNames: customers.listNewNames(),
     async applyChanges() {
       await customers.insertNewAccounts();
-      await updateMemberships(db, member.orgId, updates);
+      await updateMemberships(context, updates);
       await insertMemberships(db, member.orgId, inserts);
       await recordAuditEvents(context, [
         ...inserts.map((person) => buildAccessAuditEvent("membership.created", person)),

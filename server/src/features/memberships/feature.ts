@@ -67,9 +67,9 @@ export const membershipsFeature: ServerFeature = {
     }),
 
     bindRoute(membershipRoutes.updateMembership, (context) => {
-      const { db, member, params, body } = context;
+      const { params, body } = context;
       return changeMembership(context, params.id, () =>
-        updateMemberships(db, member.orgId, [{ ...body, id: params.id }])
+        updateMemberships(context, [{ ...body, id: params.id }])
       );
     }),
 

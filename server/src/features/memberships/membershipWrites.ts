@@ -2,9 +2,11 @@ import { listAssignableGrants } from "@crewpost/core/api/access";
 import { createFieldError, HttpError } from "@crewpost/core/api/errors";
 import type { MembershipFields, MembershipInput } from "@crewpost/core/memberships/schemas";
 import { sql } from "kysely";
+import { recordPastJobAssignments } from "../../shared/authorization/pastJobAssignments";
 import { insertRows, updateRows } from "../../shared/database/bulkWrites";
 import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
+import type { MemberContext } from "../../shared/http/bindRoute";
 
 type MembershipUpdate = MembershipFields & { id: string };
 
@@ -84,19 +86,20 @@ export async function insertMemberships(
   await insertJobAssignments(db, orgId, inputs);
 }
 
-/** Replaces the details, grants and jobs of memberships that the caller has found in `orgId`. */
+/** Replaces the details, grants and jobs of memberships that the caller has found in its organisation. */
 export async function updateMemberships(
-  db: Db,
-  orgId: string,
+  context: MemberContext,
   updates: readonly MembershipUpdate[]
 ): Promise<void> {
+  const { db, member } = context;
   const ids = updates.map(({ id }) => id);
   // Uniqueness is checked row by row, so a number that passes from one person to another is released first.
   if (ids.length > 1)
     await db.updateTable("memberships").set({ employeeNumber: null }).where(isAnyOf("id", ids)).execute();
   await updateRows(db, "memberships", updates.map(buildMembershipColumns));
+  await recordPastJobAssignments(context, ids);
   await db.deleteFrom("membershipJobs").where(isAnyOf("membershipId", ids)).execute();
-  await insertJobAssignments(db, orgId, updates);
+  await insertJobAssignments(db, member.orgId, updates);
 }
 
 /** Serialises the transactions that call it, without blocking inserts that refer to the organisation. */
