@@ -3,8 +3,11 @@ import { importRoutes } from "@crewpost/core/imports/routes";
 import { jobRoutes } from "@crewpost/core/jobs/routes";
 import { membershipRoutes } from "@crewpost/core/memberships/routes";
 import { payRoutes } from "@crewpost/core/pay/routes";
+import { scheduleRoutes } from "@crewpost/core/schedule/routes";
+import { postShift } from "@crewpost/dev/api/createShifts";
 import { setUpOrganisation } from "@crewpost/dev/api/setUpOrganisation";
 import { beforeEach, describe, expect, test } from "vitest";
+import { waitForTasks } from "../support/createScheduleFixture";
 import { listErrors, previewImport, readSample, sendImport } from "../support/importFiles";
 import { registerTestServer } from "../support/registerTestServer";
 import { takeMail } from "../support/takeMail";
@@ -103,7 +106,7 @@ describe("people", () => {
     expect(maria).toMatchObject({
       employeeNumber: "0412",
       phone: "+13125550142",
-      grants: ["clock", "jobs.view", "tickets.edit", "requests.submit", "pay.view"],
+      grants: ["clock", "jobs.view", "tickets.edit", "requests.submit", "inspections.perform", "pay.view"],
       invitedAt: null
     });
     expect(maria.jobIds).toHaveLength(2);
@@ -235,6 +238,48 @@ describe("schedules", () => {
       "15T04:00 15T12:00",
       "16T04:00 16T12:00",
       "17T15:30 17T19:00"
+    ]);
+  });
+
+  const listMariasShifts = async () =>
+    server.db
+      .selectFrom("shifts")
+      .selectAll()
+      .where("employeeId", "=", (await findPerson("maria")).id)
+      .orderBy("startAt")
+      .execute();
+
+  test("reach 8 weeks ahead once the worker has run", async () => {
+    await waitForTasks(server.dependencies.database);
+    const shifts = await listMariasShifts();
+    expect(shifts).toHaveLength(49);
+    expect(shifts.at(-1)).toMatchObject({ seriesDate: "2027-03-09", status: "scheduled" });
+  });
+
+  test("are announced once to an invited person, and not before the invitation", async () => {
+    const listPushTitles = async () => {
+      await waitForTasks(server.dependencies.database);
+      return server.pushGateway.sends
+        .filter(({ data }) => data.orgId === admin.orgId)
+        .map(({ title }) => title);
+    };
+    expect(await listPushTitles()).toEqual([]);
+    await admin.call(importRoutes.sendPendingInvitations);
+    const content = readSample("schedules").replace("09:30,13:00", "09:00,13:00\n0102,0412,Sat,12:00,14:00");
+    await sendImport(admin, "schedules", content);
+    expect(await listPushTitles()).toEqual(["Your schedule has changed"]);
+  });
+
+  test("can change a weekly shift whose employee works elsewhere on a date cancelled from it", async () => {
+    const [, { id, jobId, employeeId, startAt: start, endAt: end }] = await listMariasShifts();
+    await admin.call(scheduleRoutes.cancelShift, { params: { id }, body: { scope: "single" } });
+    await postShift(admin, { jobId, employeeId, start, end });
+    const result = await sendImport(admin, "schedules", readSample("schedules").replace("06:00", "05:00"));
+    expect(listErrors(result)).toEqual([]);
+    expect((await listShiftsThroughSunday()).slice(0, 3)).toEqual([
+      "13T04:00 13T11:00",
+      "14T04:00 14T12:00",
+      "15T04:00 15T11:00"
     ]);
   });
 

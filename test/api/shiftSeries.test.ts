@@ -184,6 +184,17 @@ describe("a change to this and the following shifts", () => {
     ]);
   });
 
+  test("keeps an employee whom an admin scheduled from outside the supervisor's jobs", async () => {
+    const { id: employeeId } = await fixture.createEmployee("Cyrus Dunn", { jobIds: [] });
+    await postShiftSeries(fixture.admin, {
+      jobId: job.id,
+      startDate: "2027-01-11",
+      ...buildPattern({ employeeId })
+    });
+    await updateFollowing((await listWeek("2027-01-18"))[0], { employeeId, startTime: "10:00" });
+    expect((await listAllShifts()).slice(0, 2)).toEqual(["01-13 09:00 Cyr", "01-20 10:00 Cyr"]);
+  });
+
   test("moves consecutive 24-hour shifts without a clash among them", async () => {
     const pattern = { weekdays: [3, 4], endDate: "2027-01-14" };
     await createSeries({ ...pattern, startTime: "07:00", endTime: "07:00" });

@@ -1,5 +1,5 @@
-import { addDays, getWeekday } from "../time/dates";
-import { addMilliseconds, getElapsedMs } from "../time/durations";
+import { addDays } from "../time/dates";
+import { addMilliseconds, dayMs, getElapsedMs } from "../time/durations";
 import { getLocalDate, resolveInstant } from "../time/zones";
 import { maxShiftDurationMs, type SeriesPattern, type Shift, type ShiftSummary } from "./schemas";
 
@@ -68,20 +68,17 @@ export function listSeriesOccurrences(
 ): SeriesOccurrence[] {
   const lastDate = pattern.endDate !== null && pattern.endDate < toDate ? pattern.endDate : toDate;
   const occurrences: SeriesOccurrence[] = [];
-  for (let seriesDate = fromDate; seriesDate <= lastDate; seriesDate = addDays(seriesDate, 1)) {
-    if (pattern.weekdays.includes(getWeekday(seriesDate)))
-      occurrences.push({ seriesDate, ...resolveShiftInterval(seriesDate, pattern, timeZone) });
+  for (let epochMs = Date.parse(fromDate); epochMs <= Date.parse(lastDate); epochMs += dayMs) {
+    const day = new Date(epochMs);
+    if (!pattern.weekdays.includes(day.getUTCDay())) continue;
+    const seriesDate = day.toISOString().slice(0, 10);
+    occurrences.push({ seriesDate, ...resolveShiftInterval(seriesDate, pattern, timeZone) });
   }
   return occurrences;
 }
 
-/** The dates for which a new series generates shifts: 8 weeks from its start, or from today if that is later. */
-export function getInitialSeriesRange(
-  startDate: string,
-  now: string,
-  timeZone: string
-): { fromDate: string; toDate: string } {
+/** The first date on which a series can generate a shift: `startDate`, or today if that is later. */
+export function getFirstSeriesDate(startDate: string, now: string, timeZone: string): string {
   const today = getLocalDate(now, timeZone);
-  const fromDate = startDate > today ? startDate : today;
-  return { fromDate, toDate: addDays(fromDate, seriesHorizonDays) };
+  return startDate > today ? startDate : today;
 }

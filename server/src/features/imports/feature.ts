@@ -2,29 +2,15 @@ import { importColumns } from "@crewpost/core/imports/columns";
 import { importRoutes } from "@crewpost/core/imports/routes";
 import { membershipTopic } from "@crewpost/core/memberships/routes";
 import { convertToSnakeCase } from "@crewpost/core/values/text";
-import type { SelectQueryBuilder } from "kysely";
 import { createCsvFile } from "../../shared/csv/createCsvFile";
-import type { DB } from "../../shared/database/schema.generated";
 import type { ServerFeature } from "../../shared/feature";
-import { bindRoute, type MemberContext } from "../../shared/http/bindRoute";
-import { inviteMembers } from "../memberships/invitations";
+import { bindRoute } from "../../shared/http/bindRoute";
+import { inviteMembers, selectUninvitedMembers } from "../memberships/invitations";
 import { planBalanceImport } from "./planBalanceImport";
 import { planJobImport } from "./planJobImport";
 import { planPeopleImport } from "./planPeopleImport";
 import { planScheduleImport } from "./planScheduleImport";
 import { runImport } from "./runImport";
-
-function selectUninvitedMembers({
-  db,
-  member
-}: MemberContext): SelectQueryBuilder<DB, "memberships", object> {
-  return db
-    .selectFrom("memberships")
-    .where("orgId", "=", member.orgId)
-    .where("active", "=", true)
-    .where("invitedAt", "is", null)
-    .where("openedAt", "is", null);
-}
 
 export const importsFeature: ServerFeature = {
   routes: [

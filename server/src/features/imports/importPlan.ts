@@ -1,9 +1,12 @@
 import { isDeepStrictEqual } from "node:util";
+import type { importRoutes } from "@crewpost/core/imports/routes";
 import type { ImportError, ImportRow } from "@crewpost/core/imports/schemas";
-import type { MemberContext } from "../../shared/http/bindRoute";
+import type { HandlerContext } from "../../shared/http/bindRoute";
 import type { SheetRecord } from "../../shared/spreadsheets/parseSpreadsheet";
 
-export interface ImportPlan {
+export type ImportContext = HandlerContext<typeof importRoutes.jobs>;
+
+interface ImportPlan {
   rows: ImportRow[];
   errors: ImportError[];
   newCustomerNames?: string[];
@@ -13,7 +16,7 @@ export interface ImportPlan {
 
 /** Compares a file's records with the stored ones, and writes nothing. */
 export type ImportPlanner<Values> = (
-  context: MemberContext,
+  context: ImportContext,
   records: SheetRecord<Values>[]
 ) => Promise<ImportPlan>;
 

@@ -12,9 +12,8 @@ import { loadEmployeeIndex, loadJobIndex } from "./codeIndexes";
 import {
   findOverlappingSeries,
   type ImportedSeries,
-  insertImportedSeries,
   listRunningSeries,
-  updateImportedSeries
+  storeImportedSeries
 } from "./importedSeries";
 import { createErrorReporter, type ImportPlanner, type PlannedChange, summarizeChanges } from "./importPlan";
 
@@ -108,24 +107,16 @@ async function planNewSeries(
 }
 
 export const planScheduleImport: ImportPlanner<ImportValues<"schedules">> = async (context, records) => {
-  await lockSchedule(context.db, context.member.orgId);
+  if (!context.query.dryRun) await lockSchedule(context.db, context.member.orgId);
   const errors: ImportError[] = [];
   const changes = await planNewSeries(context, records, errors);
   for (const { length } of groupBy(changes, ({ next }) => next.employeeId).values())
     requireWithinLimit(length, maxRowsPerEmployee, "rows for one employee");
-  const runningSeries = await listRunningSeries(context);
-  linkRunningSeries(changes, runningSeries);
+  linkRunningSeries(changes, await listRunningSeries(context));
 
-  const { rows, inserts, updates } = summarizeChanges(changes, columnsByField);
-  const overlappingIds = await findOverlappingSeries(context, [...updates, ...inserts]);
+  const { rows, ...seriesImport } = summarizeChanges(changes, columnsByField);
+  const overlappingIds = await findOverlappingSeries(context, seriesImport);
   for (const { rowNumber, next } of changes)
     if (overlappingIds.has(next.id)) errors.push({ rowNumber, column: "start", code: "shift_overlap" });
-  return {
-    rows,
-    errors,
-    async applyChanges() {
-      await updateImportedSeries(context, updates, runningSeries);
-      await insertImportedSeries(context, inserts);
-    }
-  };
+  return { rows, errors, applyChanges: () => storeImportedSeries(context, seriesImport) };
 };

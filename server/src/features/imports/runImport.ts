@@ -1,17 +1,15 @@
 import type { ColumnSet, ColumnValues } from "@crewpost/core/imports/columns";
-import type { importRoutes } from "@crewpost/core/imports/routes";
 import type { ImportResult } from "@crewpost/core/imports/schemas";
-import type { HandlerContext } from "../../shared/http/bindRoute";
 import { parseSpreadsheet } from "../../shared/spreadsheets/parseSpreadsheet";
 import { lockOrganisation } from "../memberships/membershipWrites";
-import type { ImportPlanner } from "./importPlan";
+import type { ImportContext, ImportPlanner } from "./importPlan";
 
 const maxReportedErrorCount = 200;
 const maxReportedValueLength = 80;
 
 /** A dry run and an import make the same plan. Only an import without any error applies it. */
 export async function runImport<Columns extends ColumnSet>(
-  context: HandlerContext<typeof importRoutes.jobs>,
+  context: ImportContext,
   columns: Columns,
   planImport: ImportPlanner<ColumnValues<Columns>>
 ): Promise<ImportResult> {

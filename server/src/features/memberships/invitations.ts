@@ -1,6 +1,9 @@
 import { type Language, languages } from "@crewpost/core/values/fields";
+import type { SelectQueryBuilder } from "kysely";
 import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
+import type { DB } from "../../shared/database/schema.generated";
+import type { MemberContext } from "../../shared/http/bindRoute";
 import { defineTask, enqueueTasks } from "../../shared/tasks/defineTask";
 import { createMailChallenge } from "../accounts/mailChallenges";
 
@@ -52,6 +55,18 @@ export const sendInvitationTask = defineTask<{ membershipId: string }>({
     });
   }
 });
+
+export function selectUninvitedMembers({
+  db,
+  member
+}: MemberContext): SelectQueryBuilder<DB, "memberships", object> {
+  return db
+    .selectFrom("memberships")
+    .where("orgId", "=", member.orgId)
+    .where("active", "=", true)
+    .where("invitedAt", "is", null)
+    .where("openedAt", "is", null);
+}
 
 export async function inviteMembers(db: Db, membershipIds: readonly string[], now: string): Promise<void> {
   await db.updateTable("memberships").set({ invitedAt: now }).where(isAnyOf("id", membershipIds)).execute();

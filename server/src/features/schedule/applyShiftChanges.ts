@@ -1,25 +1,23 @@
 import { ownShiftTopic, shiftTopic } from "@crewpost/core/schedule/routes";
-import type { Shift } from "@crewpost/core/schedule/schemas";
 import { isWithinShiftScope } from "@crewpost/core/schedule/shiftMatching";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { revalidateMemberSockets } from "../../shared/realtime/revalidateMemberSockets";
 import { notifyShiftChanges } from "./notifyShiftChanges";
-import { rematchStoredPunches } from "./rematchStoredPunches";
+import { enqueuePunchRematch, rematchStoredPunches } from "./rematchStoredPunches";
 import { requireNoOverlap } from "./shiftOverlaps";
-import { insertShifts, type ShiftChange, updateShifts } from "./shiftStore";
+import {
+  insertShifts,
+  listEmployeeIds,
+  listShiftVersions,
+  type ShiftChange,
+  updateShifts
+} from "./shiftStore";
 
 declare module "../../shared/feature" {
   interface DomainEvents {
     /** Existing shifts were moved, reassigned or cancelled. */
     shiftsChanged: { changes: readonly ShiftChange[] };
   }
-}
-
-/** The employees whose job scope depends on one of `shifts` now. */
-function listNearbyEmployeeIds(shifts: readonly Shift[], now: string): string[] {
-  return shifts
-    .filter((shift) => isWithinShiftScope(shift, now))
-    .flatMap(({ employeeId }) => employeeId ?? []);
 }
 
 function isEffective({ previous, current }: ShiftChange): boolean {
@@ -32,33 +30,31 @@ function isEffective({ previous, current }: ShiftChange): boolean {
  */
 export async function applyShiftChanges(
   context: MemberContext,
-  requestedChanges: readonly ShiftChange[]
+  requestedChanges: readonly ShiftChange[],
+  { isImport = false } = {}
 ): Promise<void> {
-  const { db, member, publishChange } = context;
+  const { db, member, now, publishChange } = context;
   const changes = requestedChanges.filter(isEffective);
   const edits = changes.filter(({ previous }) => previous !== null);
   await requireNoOverlap(
     context,
     changes.map(({ current }) => current)
   );
-  await updateShifts(
-    db,
-    edits.map(({ current }) => current)
-  );
+  await updateShifts(db, edits);
   await insertShifts(
     db,
     member.orgId,
     changes.flatMap(({ previous, current }) => (previous ? [] : [current]))
   );
-
-  const versions = changes.flatMap(({ previous, current }) => (previous ? [previous, current] : [current]));
-  await rematchStoredPunches(context, versions);
   if (edits.length > 0) await context.emitEvent("shiftsChanged", { changes: edits });
   await notifyShiftChanges(context, changes);
-  await revalidateMemberSockets(context, "id", listNearbyEmployeeIds(versions, context.now));
+
+  const versions = listShiftVersions(changes);
+  const scopeShifts = versions.filter((shift) => isWithinShiftScope(shift, now));
+  await revalidateMemberSockets(context, "id", listEmployeeIds(scopeShifts));
   for (const jobId of new Set(requestedChanges.map(({ current }) => current.jobId)))
     publishChange(shiftTopic, { jobId });
-  publishChange(ownShiftTopic, {
-    membershipIds: [...new Set(versions.flatMap(({ employeeId }) => employeeId ?? []))]
-  });
+  publishChange(ownShiftTopic, { membershipIds: listEmployeeIds(versions) });
+  // Rematching makes the employees' punches wait for the commit, so it comes last, or after an import's long transaction.
+  await (isImport ? enqueuePunchRematch : rematchStoredPunches)(context, versions);
 }

@@ -7,11 +7,9 @@ import { isAnyOf } from "../../shared/database/expressions";
 import type { DB } from "../../shared/database/schema.generated";
 import { createChangeMessage } from "../../shared/realtime/busMessages";
 import { defineTask } from "../../shared/tasks/defineTask";
-import { buildSeriesShifts } from "./seriesWrites";
+import { buildSeriesShifts, seriesBatchSize } from "./seriesWrites";
 import { findShiftOverlaps } from "./shiftOverlaps";
-import { buildEdit, insertShifts, lockSchedule, type StoredShift } from "./shiftStore";
-
-const batchSize = 500;
+import { buildEdit, insertShifts, listEmployeeIds, lockSchedule, type StoredShift } from "./shiftStore";
 
 function buildHorizonExpression(now: string): RawBuilder<string> {
   return sql<string>`((${now}::timestamptz at time zone jobs.timezone)::date + ${seriesHorizonDays}::int)`;
@@ -31,7 +29,7 @@ async function extendSeriesBatch(db: Db, orgId: string, now: string): Promise<St
     .selectAll("shiftSeries")
     .select(["jobs.timezone", buildHorizonExpression(now).as("horizon")])
     .where("shiftSeries.orgId", "=", orgId)
-    .limit(batchSize)
+    .limit(seriesBatchSize)
     .execute();
   if (dueSeries.length === 0) return null;
   // This precedes the overlap check, which counts the dates after generatedThrough as booked.
@@ -77,7 +75,7 @@ export const extendShiftSeriesTask = defineTask({
         if (!shifts) break;
         for (const jobId of new Set(shifts.map((shift) => shift.jobId)))
           eventBus.publish(createChangeMessage(orgId, shiftTopic, { jobId }));
-        const membershipIds = [...new Set(shifts.flatMap(({ employeeId }) => employeeId ?? []))];
+        const membershipIds = listEmployeeIds(shifts);
         eventBus.publish(createChangeMessage(orgId, ownShiftTopic, { membershipIds }));
       }
     }

@@ -2,10 +2,12 @@ import { scheduleRoutes } from "@crewpost/core/schedule/routes";
 import { getJobInScope } from "../../shared/authorization/scope";
 import type { ServerFeature } from "../../shared/feature";
 import { bindRoute } from "../../shared/http/bindRoute";
+import { applyShiftChanges } from "./applyShiftChanges";
 import { extendShiftSeriesTask } from "./extendShiftSeriesTask";
+import { rematchPunchesTask } from "./rematchStoredPunches";
 import { rezoneSeriesShifts } from "./rezoneSeriesShifts";
 import { updateFollowingShifts } from "./seriesUpdates";
-import { createShiftSeries } from "./seriesWrites";
+import { insertSeries } from "./seriesWrites";
 import { getShiftDetail, listOpenShifts, listWeekShifts } from "./shiftQueries";
 import { cancelFutureShifts, cancelShift, createShift, openFutureShifts, updateShift } from "./shiftWrites";
 
@@ -26,14 +28,14 @@ export const scheduleFeature: ServerFeature = {
       cancelShift(context, context.params.id, context.body.scope)
     ),
     bindRoute(scheduleRoutes.createShiftSeries, async (context) => {
-      await createShiftSeries(context, [context.body]);
+      await applyShiftChanges(context, await insertSeries(context, [context.body]));
       return context.body;
     }),
     bindRoute(scheduleRoutes.updateFollowingShifts, (context) =>
       updateFollowingShifts(context, context.params.id, context.body)
     )
   ],
-  tasks: [extendShiftSeriesTask],
+  tasks: [extendShiftSeriesTask, rematchPunchesTask],
   listeners: {
     staffRemoved: (context, { membershipId }) => openFutureShifts(context, membershipId),
     jobArchived: (context, { jobId }) => cancelFutureShifts(context, jobId),

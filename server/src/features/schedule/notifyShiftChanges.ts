@@ -6,7 +6,8 @@ import { groupBy } from "@crewpost/core/values/groupBy";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { enqueueNotifications, type NotificationText } from "../../shared/push/notifyMembers";
-import type { ShiftChange, StoredShift } from "./shiftStore";
+import { selectUninvitedMembers } from "../memberships/invitations";
+import { listEmployeeIds, listShiftVersions, type ShiftChange, type StoredShift } from "./shiftStore";
 import { type DescribedShift, describeShift } from "./shiftTexts";
 
 /** What a change means to one employee. */
@@ -61,16 +62,24 @@ function buildText(
     : { title: multipleTitle, body: `${description}. ${laterShiftsText[language]}` };
 }
 
-/** Sends each employee other than the caller one push and mail, however many shifts changed. Past shifts send none. */
+/**
+ * Sends each employee other than the caller one push and mail, however many shifts changed. Past shifts send none, and
+ * an imported person gets none before their invitation.
+ */
 export async function notifyShiftChanges(
   context: MemberContext,
   changes: readonly ShiftChange[]
 ): Promise<void> {
   const { db, member, now } = context;
+  const uninvitedMembers = await selectUninvitedMembers(context)
+    .select("id")
+    .where(isAnyOf("id", listEmployeeIds(listShiftVersions(changes))))
+    .execute();
+  const excludedIds = new Set([member, ...uninvitedMembers].map(({ id }) => id));
   const effects = changes
     .filter(({ previous, current }) => current.end > now || (previous !== null && previous.end > now))
     .flatMap(listEffects)
-    .filter(({ employeeId }) => employeeId !== member.id);
+    .filter(({ employeeId }) => !excludedIds.has(employeeId));
   if (effects.length === 0) return;
   const jobs = await db
     .selectFrom("jobs")

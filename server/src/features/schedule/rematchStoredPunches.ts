@@ -6,11 +6,15 @@ import { earlyClockInWindowMs } from "@crewpost/core/schedule/shiftMatching";
 import { getEnclosingInterval, type Interval, widenInterval } from "@crewpost/core/schedule/shiftTimes";
 import { addMilliseconds, hourMs } from "@crewpost/core/time/durations";
 import { sql } from "kysely";
+import { updateRows } from "../../shared/database/bulkWrites";
 import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
+import { createChangeMessage } from "../../shared/realtime/busMessages";
+import { defineTask, enqueueTasks } from "../../shared/tasks/defineTask";
 import { incrementPunchVersions } from "../hours/incrementPunchVersions";
 import { matchesInterval, shiftColumns } from "./shiftColumns";
+import { listEmployeeIds } from "./shiftStore";
 
 /** A shift can affect the punches of a shift that touches it. */
 const neighbourMarginMs = maxShiftDurationMs + earlyClockInWindowMs;
@@ -30,20 +34,23 @@ function listPunches(db: Db, employeeIds: readonly string[], { start, end }: Int
     .execute();
 }
 
-/** Updates the shift and `late` flag of the punches around `changedShifts`, which lists each as it was and as it is. */
-export async function rematchStoredPunches(
-  { db, member, now, publishChange }: MemberContext,
-  changedShifts: readonly Shift[]
-): Promise<void> {
-  // No punch can belong to a later shift. The extra hour covers punches that arrive during this transaction.
+/** No punch can belong to a later shift. The extra hour covers punches that arrive before the commit. */
+function listPunchableShifts(shifts: readonly Shift[], now: string): Shift[] {
   const latestStart = addMilliseconds(now, earlyClockInWindowMs + hourMs);
-  const nearShifts = changedShifts.filter(({ employeeId, start }) => employeeId && start <= latestStart);
-  if (nearShifts.length === 0) return;
-  const employeeIds = [...new Set(nearShifts.flatMap(({ employeeId }) => employeeId ?? []))];
+  return shifts.filter(({ employeeId, start }) => employeeId && start <= latestStart);
+}
+
+/** Returns the punches that changed. `changedShifts` must not be empty. */
+async function updatePunchMatches(
+  db: Db,
+  changedShifts: readonly Shift[],
+  lateThresholdMinutes: number
+): Promise<Punch[]> {
+  const employeeIds = listEmployeeIds(changedShifts);
   // A punch that was decided against the previous schedule and is not yet stored will be decided again.
   await incrementPunchVersions(db, employeeIds);
 
-  const interval = widenInterval(getEnclosingInterval(nearShifts), neighbourMarginMs);
+  const interval = widenInterval(getEnclosingInterval(changedShifts), neighbourMarginMs);
   const punches = await listPunches(db, employeeIds, interval);
   const shifts = await db
     .selectFrom("shifts")
@@ -56,14 +63,59 @@ export async function rematchStoredPunches(
     return rematchPunches({
       punches: punches.filter(isOwn),
       shifts: shifts.filter(isOwn),
-      changedShifts: nearShifts.filter(isOwn),
-      lateThresholdMinutes: member.organisation.lateThresholdMinutes
+      changedShifts: changedShifts.filter(isOwn),
+      lateThresholdMinutes
     });
   });
+  await updateRows(
+    db,
+    "punches",
+    changedPunches.map(({ id, shiftId, flags }) => ({ id, shiftId, flags }))
+  );
+  return changedPunches;
+}
 
-  for (const { id, jobId, employeeId, shiftId, flags } of changedPunches) {
-    await db.updateTable("punches").set({ shiftId, flags }).where("id", "=", id).execute();
+function publishPunchChanges(punches: readonly Punch[], publishChange: MemberContext["publishChange"]): void {
+  for (const { jobId, employeeId } of punches) {
     publishChange(punchTopic, { jobId });
     publishChange(ownPunchTopic, { membershipIds: [employeeId] });
   }
+}
+
+/** Updates the shift and `late` flag of the punches around `changedShifts`, which lists each as it was and as it is. */
+export async function rematchStoredPunches(
+  { db, member, now, publishChange }: MemberContext,
+  changedShifts: readonly Shift[]
+): Promise<void> {
+  const shifts = listPunchableShifts(changedShifts, now);
+  if (shifts.length === 0) return;
+  const punches = await updatePunchMatches(db, shifts, member.organisation.lateThresholdMinutes);
+  publishPunchChanges(punches, publishChange);
+}
+
+export const rematchPunchesTask = defineTask<{
+  orgId: string;
+  shifts: Shift[];
+  lateThresholdMinutes: number;
+}>({
+  name: "rematchPunches",
+  async run({ database: { db }, eventBus }, { orgId, shifts, lateThresholdMinutes }) {
+    const punches = await db
+      .transaction()
+      .execute((transaction) => updatePunchMatches(transaction, shifts, lateThresholdMinutes));
+    publishPunchChanges(punches, (topic, audience) =>
+      eventBus.publish(createChangeMessage(orgId, topic, audience))
+    );
+  }
+});
+
+/** `rematchStoredPunches` in a transaction of its own, after the caller's has committed. */
+export async function enqueuePunchRematch(
+  { db, member: { orgId, organisation }, now }: MemberContext,
+  changedShifts: readonly Shift[]
+): Promise<void> {
+  const shifts = listPunchableShifts(changedShifts, now);
+  const { lateThresholdMinutes } = organisation;
+  if (shifts.length > 0)
+    await enqueueTasks(db, rematchPunchesTask, [{ orgId, shifts, lateThresholdMinutes }]);
 }

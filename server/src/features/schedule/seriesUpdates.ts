@@ -1,6 +1,11 @@
 import { createFieldError, HttpError } from "@crewpost/core/api/errors";
 import type { SeriesPattern, Shift } from "@crewpost/core/schedule/schemas";
-import { getInitialSeriesRange, listSeriesOccurrences } from "@crewpost/core/schedule/shiftTimes";
+import {
+  getFirstSeriesDate,
+  listSeriesOccurrences,
+  seriesHorizonDays
+} from "@crewpost/core/schedule/shiftTimes";
+import { addDays } from "@crewpost/core/time/dates";
 import { groupBy } from "@crewpost/core/values/groupBy";
 import { updateRows } from "../../shared/database/bulkWrites";
 import { isAnyOf } from "../../shared/database/expressions";
@@ -10,34 +15,20 @@ import { joinSchedulableJobs, requireAssignableEmployees } from "./scheduleScope
 import { buildSeriesRemoval, buildSeriesShifts, listFollowingShifts } from "./seriesWrites";
 import { buildEdit, getStoredShift, lockShift, type ShiftChange, type StoredShift } from "./shiftStore";
 
-interface SeriesUpdate {
+export interface SeriesUpdate {
   seriesId: string;
   jobId: string;
-  /** The first shift to change, and its date in the series. */
-  shiftId: string;
+  /** A shift that changes even if it has started or been detached. */
+  shiftId?: string;
+  /** The first date to change. */
   seriesDate: string;
   pattern: SeriesPattern;
 }
 
-type PlannedUpdate = SeriesUpdate & { timezone: string; generatedThrough: string };
-
-async function planUpdates(
-  context: MemberContext,
-  updates: readonly SeriesUpdate[]
-): Promise<PlannedUpdate[]> {
-  const seriesIds = updates.map(({ seriesId }) => seriesId);
-  const storedSeries = await context.db
-    .selectFrom("shiftSeries")
-    .select(["id", "generatedThrough"])
-    .where(isAnyOf("id", seriesIds))
-    .execute();
-  const horizonsById = new Map(storedSeries.map(({ id, generatedThrough }) => [id, generatedThrough]));
-  return (await joinSchedulableJobs(context, updates)).map((update) => {
-    // A series that had ended is no longer extended, so its horizon may have fallen behind.
-    const { toDate } = getInitialSeriesRange(update.seriesDate, context.now, update.timezone);
-    const storedHorizon = horizonsById.get(update.seriesId) ?? toDate;
-    return { ...update, generatedThrough: storedHorizon > toDate ? storedHorizon : toDate };
-  });
+interface PlannedUpdate extends SeriesUpdate {
+  timezone: string;
+  generatedThrough: string;
+  isReassigned: boolean;
 }
 
 function buildShiftChanges(
@@ -64,34 +55,55 @@ function buildShiftChanges(
   return [...edits, ...newShifts.map((current) => ({ previous: null, current }))];
 }
 
-/**
- * Applies each `pattern` to its shift and to the later ones of its series that have neither started nor been detached.
- * The caller holds `lockSchedule`.
- */
-export async function updateShiftSeries(
+/** What each `pattern` makes of its series' shifts that have neither started nor been detached. Writes nothing. */
+export async function planSeriesUpdates(
   context: MemberContext,
   updates: readonly SeriesUpdate[]
-): Promise<void> {
+): Promise<{ plans: PlannedUpdate[]; changes: ShiftChange[] }> {
   const { db, now } = context;
   const [firstDate] = updates.map(({ seriesDate }) => seriesDate).sort();
-  if (!firstDate) return;
-  const plans = await planUpdates(context, updates);
+  if (!firstDate) return { plans: [], changes: [] };
+  const seriesIds = updates.map(({ seriesId }) => seriesId);
+  const storedSeries = await db
+    .selectFrom("shiftSeries")
+    .selectAll()
+    .where(isAnyOf("id", seriesIds))
+    .execute();
+  const seriesById = new Map(storedSeries.map((series) => [series.id, series]));
+  const plans = (await joinSchedulableJobs(context, updates)).map((update) => {
+    // A series that had ended is no longer extended, so its stored horizon may have fallen behind.
+    const horizon = addDays(getFirstSeriesDate(update.seriesDate, now, update.timezone), seriesHorizonDays);
+    const { generatedThrough = horizon, employeeId } = seriesById.get(update.seriesId) ?? {};
+    return {
+      ...update,
+      generatedThrough: generatedThrough > horizon ? generatedThrough : horizon,
+      isReassigned: update.pattern.employeeId !== employeeId
+    };
+  });
+  const storedShifts = await listFollowingShifts(db, seriesIds, firstDate);
+  const shiftsBySeriesId = groupBy(storedShifts, ({ seriesId }) => seriesId);
+  const changes = plans.flatMap((plan) =>
+    buildShiftChanges(plan, shiftsBySeriesId.get(plan.seriesId) ?? [], now)
+  );
+  return { plans, changes };
+}
+
+/** Stores the new patterns, and returns their shift changes for `applyShiftChanges`. The caller holds `lockSchedule`. */
+export async function updateSeries(
+  context: MemberContext,
+  updates: readonly SeriesUpdate[]
+): Promise<ShiftChange[]> {
+  const { plans, changes } = await planSeriesUpdates(context, updates);
   await requireAssignableEmployees(
     context,
-    plans.map(({ pattern }) => pattern.employeeId)
+    plans.filter(({ isReassigned }) => isReassigned).map(({ pattern }) => pattern.employeeId)
   );
   await updateRows(
-    db,
+    context.db,
     "shiftSeries",
     plans.map(({ seriesId, pattern, generatedThrough }) => ({ ...pattern, id: seriesId, generatedThrough }))
   );
-  const seriesIds = plans.map(({ seriesId }) => seriesId);
-  const storedShifts = await listFollowingShifts(db, seriesIds, firstDate);
-  const shiftsBySeriesId = groupBy(storedShifts, ({ seriesId }) => seriesId);
-  await applyShiftChanges(
-    context,
-    plans.flatMap((plan) => buildShiftChanges(plan, shiftsBySeriesId.get(plan.seriesId) ?? [], now))
-  );
+  return changes;
 }
 
 export async function updateFollowingShifts(
@@ -108,6 +120,7 @@ export async function updateFollowingShifts(
       "series_without_shifts",
       `endDate ${pattern.endDate} precedes ${seriesDate}`
     );
-  await updateShiftSeries(context, [{ seriesId, jobId, shiftId, seriesDate, pattern }]);
+  const changes = await updateSeries(context, [{ seriesId, jobId, shiftId, seriesDate, pattern }]);
+  await applyShiftChanges(context, changes);
   return getStoredShift(context, shiftId);
 }

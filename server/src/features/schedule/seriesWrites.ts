@@ -2,15 +2,16 @@ import { randomUUID } from "node:crypto";
 import { createFieldError } from "@crewpost/core/api/errors";
 import type { ShiftSeriesInput } from "@crewpost/core/schedule/schemas";
 import {
-  getInitialSeriesRange,
+  getFirstSeriesDate,
   listSeriesOccurrences,
+  seriesHorizonDays,
   type SeriesOccurrence
 } from "@crewpost/core/schedule/shiftTimes";
+import { addDays } from "@crewpost/core/time/dates";
 import { insertRows } from "../../shared/database/bulkWrites";
 import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
-import { applyShiftChanges } from "./applyShiftChanges";
 import { joinSchedulableJobs, requireAssignableEmployees } from "./scheduleScope";
 import {
   buildCancellation,
@@ -20,6 +21,9 @@ import {
   type ShiftChange,
   type StoredShift
 } from "./shiftStore";
+
+/** A series has up to 57 shifts. Larger batches would block the event loop, and punches with it, for too long. */
+export const seriesBatchSize = 100;
 
 /** An occurrence that has already started is skipped, because its employee could not have known of it. */
 export function buildSeriesShifts(
@@ -52,15 +56,17 @@ export function listFollowingShifts(
     .execute();
 }
 
-/** The first 8 weeks of each series. Those with the same days and times share one calculation of their occurrences. */
+/** The shifts of each series' first `dayCount` days. Series with the same days and times share one calculation. */
 export function planInitialShifts<Series extends ShiftSeriesInput & { timezone: string }>(
   seriesList: readonly Series[],
-  now: string
+  now: string,
+  dayCount = seriesHorizonDays
 ): { series: Series; generatedThrough: string; shifts: StoredShift[] }[] {
   const occurrencesByPattern = new Map<string, SeriesOccurrence[]>();
   return seriesList.map((series) => {
     const { weekdays, startTime, endTime, startDate, endDate, timezone } = series;
-    const { fromDate, toDate } = getInitialSeriesRange(startDate, now, timezone);
+    const fromDate = getFirstSeriesDate(startDate, now, timezone);
+    const toDate = addDays(fromDate, dayCount);
     const key = [weekdays, startTime, endTime, fromDate, endDate, timezone].join(" ");
     const occurrences =
       occurrencesByPattern.get(key) ?? listSeriesOccurrences(series, fromDate, toDate, timezone);
@@ -69,14 +75,15 @@ export function planInitialShifts<Series extends ShiftSeriesInput & { timezone: 
   });
 }
 
-/** Creates weekly series with their first 8 weeks of shifts. Each employee gets one notification. */
-export async function createShiftSeries(
+/** Stores weekly series, and returns the shifts of their first `dayCount` days for `applyShiftChanges`. */
+export async function insertSeries(
   context: MemberContext,
-  inputs: readonly ShiftSeriesInput[]
-): Promise<void> {
+  inputs: readonly ShiftSeriesInput[],
+  dayCount?: number
+): Promise<ShiftChange[]> {
   const { db, member, now } = context;
   await lockSchedule(db, member.orgId);
-  const plans = planInitialShifts(await joinSchedulableJobs(context, inputs), now);
+  const plans = planInitialShifts(await joinSchedulableJobs(context, inputs), now, dayCount);
   await requireAssignableEmployees(
     context,
     inputs.map(({ employeeId }) => employeeId)
@@ -98,8 +105,5 @@ export async function createShiftSeries(
       generatedThrough
     }))
   );
-  await applyShiftChanges(
-    context,
-    plans.flatMap(({ shifts }) => shifts.map((current) => ({ previous: null, current })))
-  );
+  return plans.flatMap(({ shifts }) => shifts.map((current) => ({ previous: null, current })));
 }

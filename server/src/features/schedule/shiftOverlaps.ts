@@ -14,6 +14,7 @@ import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { matchesInterval, shiftColumns } from "./shiftColumns";
+import { listEmployeeIds } from "./shiftStore";
 
 type Booking = Omit<Shift, "status">;
 
@@ -23,12 +24,18 @@ interface ShiftOverlap<S> {
 }
 
 /** The employees' shifts during `interval`, including those that their series have yet to generate. */
-async function listBookings(db: Db, employeeIds: readonly string[], interval: Interval): Promise<Booking[]> {
+async function listBookings(
+  db: Db,
+  employeeIds: readonly string[],
+  interval: Interval,
+  excluded: { shiftIds: readonly string[]; seriesIds: readonly string[] }
+): Promise<Booking[]> {
   const shifts = await db
     .selectFrom("shifts")
     .select(shiftColumns)
     .where(isAnyOf("employeeId", employeeIds))
     .where(matchesInterval(interval))
+    .where((eb) => eb.not(isAnyOf("id", excluded.shiftIds)))
     .execute();
   const seriesRows = await db
     .selectFrom("shiftSeries")
@@ -36,6 +43,7 @@ async function listBookings(db: Db, employeeIds: readonly string[], interval: In
     .selectAll("shiftSeries")
     .select("jobs.timezone")
     .where(isAnyOf("employeeId", employeeIds))
+    .where((eb) => eb.not(isAnyOf("shiftSeries.id", excluded.seriesIds)))
     .execute();
   const pendingShifts = seriesRows.flatMap(
     ({ id, jobId, employeeId, generatedThrough, timezone, ...pattern }) => {
@@ -49,18 +57,28 @@ async function listBookings(db: Db, employeeIds: readonly string[], interval: In
   return [...shifts, ...pendingShifts];
 }
 
-/** Finds which of `shifts` would double-book their employee. They replace the stored shifts with the same ids. */
+/**
+ * Finds which of `shifts` would double-book their employee. They replace the stored shifts with the same ids, and the
+ * shifts that the series of `replacedSeriesIds` have yet to generate.
+ */
 export async function findShiftOverlaps<S extends Shift>(
   db: Db,
-  shifts: readonly S[]
+  shifts: readonly S[],
+  replacedSeriesIds: readonly string[] = []
 ): Promise<ShiftOverlap<S>[]> {
   const assignedShifts = shifts.filter(({ employeeId, status }) => employeeId && status !== "cancelled");
   if (assignedShifts.length === 0) return [];
-  const employeeIds = [...new Set(assignedShifts.flatMap(({ employeeId }) => employeeId ?? []))];
-  const replacedIds = new Set(shifts.map(({ id }) => id));
-  const storedBookings = await listBookings(db, employeeIds, getEnclosingInterval(assignedShifts));
+  const storedBookings = await listBookings(
+    db,
+    listEmployeeIds(assignedShifts),
+    getEnclosingInterval(assignedShifts),
+    {
+      shiftIds: shifts.map(({ id }) => id),
+      seriesIds: replacedSeriesIds
+    }
+  );
   const bookingsByEmployeeId = groupBy<Booking, string | null>(
-    [...storedBookings.filter(({ id }) => !replacedIds.has(id)), ...assignedShifts],
+    [...storedBookings, ...assignedShifts],
     ({ employeeId }) => employeeId
   );
   return assignedShifts.flatMap((shift) => {

@@ -3,7 +3,6 @@ import type { Shift, ShiftFields, ShiftInput } from "@crewpost/core/schedule/sch
 import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
 import { matchesJobScope } from "../../shared/authorization/scope";
 import type { Db } from "../../shared/database/database";
-import { isAnyOf } from "../../shared/database/expressions";
 import type { DB } from "../../shared/database/schema.generated";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { incrementTimesheetVersions } from "../hours/incrementTimesheetVersions";
@@ -20,6 +19,16 @@ export interface ShiftChange {
   /** Null for a new shift. */
   previous: StoredShift | null;
   current: StoredShift;
+}
+
+/** Each changed shift as it was and as it is. */
+export function listShiftVersions(changes: readonly ShiftChange[]): StoredShift[] {
+  return changes.flatMap(({ previous, current }) => (previous ? [previous, current] : current));
+}
+
+/** Without repeats, and without the null of an open shift. */
+export function listEmployeeIds(records: readonly Pick<Shift, "employeeId">[]): string[] {
+  return [...new Set(records.map(({ employeeId }) => employeeId))].filter((id) => id !== null);
 }
 
 export function buildShift(input: ShiftInput & Partial<StoredShift>): StoredShift {
@@ -87,32 +96,15 @@ export async function insertShifts(db: Db, orgId: string, shifts: readonly Store
       db
     );
   }
-  await incrementTimesheetVersions(
-    db,
-    shifts.map(({ employeeId }) => employeeId)
-  );
+  await incrementTimesheetVersions(db, listEmployeeIds(shifts));
 }
 
-export async function updateShifts(db: Db, shifts: readonly StoredShift[]): Promise<void> {
-  if (shifts.length === 0) return;
-  const isUpdated = isAnyOf(
-    "shifts.id",
-    shifts.map(({ id }) => id)
-  );
-  // shifts_no_overlap is checked row by row, so a moved shift would clash with a neighbour that has yet to move.
-  const previousShifts = await db
-    .updateTable("shifts")
-    .set({ status: "cancelled" })
-    .where(isUpdated)
-    .returning("employeeId")
-    .execute();
+export async function updateShifts(db: Db, edits: readonly ShiftChange[]): Promise<void> {
+  if (edits.length === 0) return;
   await sql`
     update shifts set employee_id = "employeeId", start_at = start, end_at = "end", status = shift.status,
       series_id = "seriesId", series_date = "seriesDate", is_detached = "isDetached",
       no_show_alerted_at = case when start <= start_at then no_show_alerted_at end
-    from ${buildRecordSet(shifts)} where shifts.id = shift.id and ${isUpdated}`.execute(db);
-  await incrementTimesheetVersions(
-    db,
-    [...previousShifts, ...shifts].map(({ employeeId }) => employeeId)
-  );
+    from ${buildRecordSet(edits.map(({ current }) => current))} where shifts.id = shift.id`.execute(db);
+  await incrementTimesheetVersions(db, listEmployeeIds(listShiftVersions(edits)));
 }
