@@ -1,4 +1,5 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import createConcurrencyLimit from "p-limit";
 import pg from "pg";
 import type { Logger } from "pino";
 import type { DB } from "./schema.generated";
@@ -10,7 +11,11 @@ export interface Database {
   /** For prepared statements and for libraries that take a pool. */
   pool: pg.Pool;
   db: Db;
+  /** Uses at most half of the pool, so that transactions waiting for a lock leave connections for punches and reads. */
+  runTransaction<Result>(operation: (transaction: Db) => Promise<Result>): Promise<Result>;
 }
+
+const maxConnectionCount = 12;
 
 /** Rows carry the API's representations: ISO strings for instants, `YYYY-MM-DD` for dates, numbers for counts. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -27,7 +32,7 @@ function createTypeParsers(): pg.CustomTypesConfig {
 export function createDatabase(connectionString: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString,
-    max: 12,
+    max: maxConnectionCount,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
     // Compiling a query takes about 100 ms, which is longer than any request's query runs.
@@ -39,8 +44,11 @@ export function createDatabase(connectionString: string, logger: Logger): Databa
     logger.warn({ err: error }, "database connection failed");
   pool.on("error", logConnectionError);
   pool.on("connect", (client) => client.on("error", logConnectionError));
+  const db = new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  const limitTransactions = createConcurrencyLimit(maxConnectionCount / 2);
   return {
     pool,
-    db: new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] })
+    db,
+    runTransaction: (operation) => limitTransactions(() => db.transaction().execute(operation))
   };
 }

@@ -46,10 +46,10 @@ export async function executeHandler(
     return route.idempotent && !managesTransaction ? executeOnce(route, context, runHandler) : runHandler();
   }
 
-  const { db } = dependencies.database;
+  const { db, runTransaction } = dependencies.database;
   const response = await (route.method === "GET" || managesTransaction
     ? runWithDb(db)
-    : db.transaction().execute(runWithDb));
+    : runTransaction(runWithDb));
   for (const message of messages) dependencies.eventBus.publish(message);
   return { status, response };
 }
