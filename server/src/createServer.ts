@@ -12,6 +12,7 @@ import { serveWebApp } from "./shared/http/serveWebApp";
 import { sendMailTask } from "./shared/mail/sendMailTask";
 import { sendPushTask } from "./shared/push/notifyMembers";
 import { serveRealtime } from "./shared/realtime/serveRealtime";
+import { maintainQueueTask } from "./shared/tasks/maintainQueueTask";
 import { startWorker } from "./shared/tasks/startWorker";
 
 const apiResponseHeaders = { "cache-control": "no-store", "x-content-type-options": "nosniff" };
@@ -64,8 +65,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   app.register((scope) => serveRealtime(scope, dependencies));
   app.register((scope) => serveWebApp(scope, config));
 
-  const tasks = [sendMailTask, sendPushTask, ...serverFeatures.flatMap((feature) => feature.tasks ?? [])];
-  const worker = await startWorker(tasks, dependencies);
+  const featureTasks = serverFeatures.flatMap((feature) => feature.tasks ?? []);
+  const worker = await startWorker(
+    [maintainQueueTask, sendMailTask, sendPushTask, ...featureTasks],
+    dependencies
+  );
   app.addHook("onClose", async () => {
     await worker.stop();
     await eventBus.close();

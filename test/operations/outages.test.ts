@@ -12,6 +12,8 @@ import { startServerProcess } from "@crewpost/dev/server/startServerProcess";
 import { createDatabase } from "@crewpost/server/shared/database/database";
 import { systemClock } from "@crewpost/server/shared/dependencies";
 import { createLogger } from "@crewpost/server/shared/logging/createLogger";
+import { enqueueTasks } from "@crewpost/server/shared/tasks/defineTask";
+import { maintainQueueTask } from "@crewpost/server/shared/tasks/maintainQueueTask";
 import { afterEach, beforeEach, expect, test } from "vitest";
 import { openSocket } from "../support/openSocket";
 import { takeMail } from "../support/takeMail";
@@ -80,6 +82,47 @@ test("with PostgreSQL away, requests get 503; then requests, realtime events and
   await expect.poll(socket.listTopics).toContain("punches");
   await requestMagicLink();
   expect((await takeMail(inbox, admin.email, /sign-in code/)).code).toHaveLength(8);
+});
+
+test("a mail that a killed process was sending goes out from another process after 3 minutes", async () => {
+  const lockClient = await database.pool.connect();
+  await lockClient.query("begin; lock table mail_challenges");
+  await requestMagicLink();
+  const lockedMail = "graphile_worker.jobs where task_identifier = 'sendMagicLink' and locked_at is not null";
+  await waitUntil(() => countRows(lockedMail), "the mail task to start");
+  await server.stop("SIGKILL");
+  lockClient.release(true);
+  server = await startServerProcess({ DATABASE_URL: databaseProxy.url, SMTP_URL: smtpProxy.url });
+
+  // The worker reads PostgreSQL's clock, so the test ages the lock instead of waiting.
+  const setLockAge = (age) =>
+    database.pool.query(
+      "update graphile_worker._private_jobs set locked_at = now() - $1::interval where locked_at is not null",
+      [age]
+    );
+  await setLockAge("2 minutes");
+  await maintainQueueTask.run({ database });
+  expect(await countRows(`${lockedMail} and attempts = 1`)).toBe(1);
+  await setLockAge("181 seconds");
+  await enqueueTasks(database.db, maintainQueueTask, [{}]);
+  expect((await takeMail(inbox, admin.email, /sign-in code/)).code).toHaveLength(8);
+});
+
+test("writes that wait for a lock leave connections for a punch, and then all succeed", async () => {
+  const lockClient = await database.pool.connect();
+  await lockClient.query("begin; lock table write_receipts");
+  const writes = Array.from({ length: 30 }, (_, index) =>
+    admin.send(customerRoutes.createCustomerAccount, { body: { id: randomUUID(), name: `Account ${index}` } })
+  );
+  try {
+    await expect
+      .poll(() => countRows("pg_locks where relation = 'write_receipts'::regclass and not granted"))
+      .toBeGreaterThanOrEqual(6);
+    expect((await sendClockIn()).status).toBe(201);
+  } finally {
+    lockClient.release(true);
+  }
+  expect((await Promise.all(writes)).map(({ status }) => status)).toEqual(Array(30).fill(201));
 });
 
 test("SIGTERM finishes the request in flight and then exits cleanly", async () => {
