@@ -61,10 +61,10 @@ export const profileHandlers = [
   bindRoute(
     accountRoutes.changePassword,
     async (context) => {
-      const { db, user, body } = context;
+      const { dependencies, user, body } = context;
       await reauthenticateUser(context, body.currentPassword);
       const passwordHash = await hashNewPassword(body.newPassword);
-      await db.transaction().execute(async (transaction) => {
+      await dependencies.database.runTransaction(async (transaction) => {
         await transaction.updateTable("users").set({ passwordHash }).where("id", "=", user.id).execute();
         await transaction
           .deleteFrom("authTokens")
@@ -110,7 +110,7 @@ export const profileHandlers = [
     // Links mailed to the previous address stop working.
     await db.deleteFrom("mailChallenges").where("userId", "=", userId).execute();
     await enqueueTasks(db, sendMailTask, [
-      { to: previous.email, ...buildEmailChangedMail(email)[previous.language ?? "en"] }
+      { userId, mail: { to: previous.email, ...buildEmailChangedMail(email)[previous.language ?? "en"] } }
     ]);
     revalidateSockets({ userId });
     return {};

@@ -8,6 +8,7 @@ import { buildEmailChangeMail, buildMagicLinkMail } from "./mailTexts";
 /** The account is looked up here, so the request takes the same time whether or not it exists. */
 export const sendMagicLinkTask = defineTask<{ email: string; language?: Language }>({
   name: "sendMagicLink",
+  getDataSubject: ({ email }) => email,
   async run(dependencies, { email, language }) {
     const user = await dependencies.database.db
       .selectFrom("users")
@@ -25,6 +26,7 @@ export const sendMagicLinkTask = defineTask<{ email: string; language?: Language
 
 export const sendEmailChangeLinkTask = defineTask<{ userId: string; email: string; language: Language }>({
   name: "sendEmailChangeLink",
+  getDataSubject: ({ userId }) => userId,
   async run(dependencies, { language, ...recipient }) {
     const { link } = await createMailChallenge(dependencies, "email-change", recipient);
     await dependencies.mailer.sendMail({ to: recipient.email, ...buildEmailChangeMail(link)[language] });

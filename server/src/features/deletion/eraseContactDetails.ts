@@ -1,8 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { getRouteId } from "@crewpost/core/api/route";
+import { membershipRoutes } from "@crewpost/core/memberships/routes";
 import { sql } from "kysely";
 import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
-import { removeJobContacts } from "./removeJobContacts";
+import { discardTasks } from "../../shared/tasks/defineTask";
+import { type Identity, removeJobContacts } from "./removeJobContacts";
 
 /** Moves the membership to an empty user of its own, so that the same address can be invited again. */
 async function detachMembership(db: Db, membershipId: string, now: string): Promise<void> {
@@ -18,26 +21,21 @@ async function detachMembership(db: Db, membershipId: string, now: string): Prom
     .execute();
 }
 
-/** A write's stored response repeats the e-mail addresses and phone numbers that the write returned. */
-async function redactWriteReceipts(db: Db, orgIds: string[], values: (string | null)[]): Promise<void> {
-  for (const value of new Set(values.filter(Boolean))) {
-    const jsonString = JSON.stringify(value);
-    await db
-      .updateTable("writeReceipts")
-      .set({ response: sql`replace(response::text, ${jsonString}, '""')::jsonb` })
-      .where(isAnyOf("orgId", orgIds))
-      .where(sql<boolean>`strpos(response::text, ${jsonString}) > 0`)
-      .execute();
-  }
-}
-
-/** An undeliverable mail keeps its address in a task's payload, which graphile-worker's public view omits. */
-async function discardUnsentMail(db: Db, userId: string, emails: string[]): Promise<void> {
-  await sql`select graphile_worker.complete_jobs(array(
-    select id from graphile_worker._private_jobs
-    where coalesce(payload->>'to', payload->>'email') = any(${emails}) or payload->>'userId' = ${userId}))`.execute(
-    db
-  );
+/** Redacts the stored responses to the memberships' creation, and returns the details that they held. */
+async function redactMembershipReceipts(db: Db, membershipIds: readonly string[]): Promise<Identity[]> {
+  const isCreation = sql<boolean>`${isAnyOf("id", membershipIds)}
+    and route_id = ${getRouteId(membershipRoutes.createMembership)}`;
+  const receipts = await db
+    .selectFrom("writeReceipts")
+    .select(sql<Identity>`response`.as("identity"))
+    .where(isCreation)
+    .execute();
+  await db
+    .updateTable("writeReceipts")
+    .set({ response: sql`response || '{"email": "", "phone": null}'` })
+    .where(isCreation)
+    .execute();
+  return receipts.map(({ identity }) => identity);
 }
 
 /**
@@ -60,25 +58,20 @@ export async function eraseContactDetails(
   if (!user) return;
   const memberships = await db
     .selectFrom("memberships")
-    .select(["id", "orgId", "active", "name", "invitedEmail", "phone"])
+    .select(["id", "orgId", "active", "name", "invitedEmail as email", "phone"])
     .where("userId", "=", userId)
     .forUpdate()
     .execute();
   const keepsUser = memberships.some(({ id, active }) => active && id !== membershipId);
   const erasedMemberships = memberships.filter(({ id }) => !keepsUser || id === membershipId);
-  const emails = [user.email, ...erasedMemberships.map(({ invitedEmail }) => invitedEmail)];
+  const erasedIds = erasedMemberships.map(({ id }) => id);
   const orgIds = erasedMemberships.map(({ orgId }) => orgId);
-  const identities = [user, ...erasedMemberships];
 
-  for (const { id } of erasedMemberships) await detachMembership(db, id, now);
-  const jobContacts = await removeJobContacts(db, orgIds, emails, identities);
-  await redactWriteReceipts(db, orgIds, [
-    ...emails,
-    ...identities.map(({ phone }) => phone),
-    ...jobContacts.flatMap(({ email, phone }) => [email, phone])
-  ]);
+  for (const id of erasedIds) await detachMembership(db, id, now);
+  const initialIdentities = await redactMembershipReceipts(db, erasedIds);
+  await removeJobContacts(db, orgIds, [user, ...erasedMemberships, ...initialIdentities]);
   if (keepsUser) return;
-  await discardUnsentMail(db, userId, emails);
+  await discardTasks(db, [userId, user.email]);
   // Cascades to tokens, mailed challenges and push installations.
   await db.deleteFrom("users").where("id", "=", userId).execute();
 }

@@ -28,7 +28,8 @@ type NotificationContext = { db: Db; dependencies: ServerDependencies };
 /** `notifyMembers` for any number of notifications, in three statements. */
 export async function enqueueNotifications(
   { db, dependencies }: NotificationContext,
-  notifications: readonly Notification[]
+  notifications: readonly Notification[],
+  priority?: number
 ): Promise<void> {
   const users = await db
     .selectFrom("memberships")
@@ -61,10 +62,12 @@ export async function enqueueNotifications(
   }));
   const mails = messages.flatMap(({ recipients, title, body, alsoByMail }) => {
     const text = `${body}\n\n${dependencies.config.publicUrl}/app/\n`;
-    return alsoByMail ? recipients.map(({ email }) => ({ to: email, subject: title, text })) : [];
+    return alsoByMail
+      ? recipients.map(({ id, email }) => ({ userId: id, mail: { to: email, subject: title, text } }))
+      : [];
   });
-  await enqueueTasks(db, sendPushTask, pushes);
-  await enqueueTasks(db, sendMailTask, mails);
+  await enqueueTasks(db, sendPushTask, pushes, priority);
+  await enqueueTasks(db, sendMailTask, mails, priority);
 }
 
 /** Enqueues a push in each active recipient's language. Delivery follows the commit and cannot fail the write. */
