@@ -4,6 +4,7 @@ import { testPassword } from "@crewpost/dev/testLogins";
 import { webBuildDirectory } from "@crewpost/server/paths";
 import { test as baseTest, expect, type Page } from "@playwright/test";
 import { startTestServer, type TestServer } from "../support/startTestServer";
+import { serializeNavigations } from "./serializeNavigations";
 
 interface Fixtures {
   /** The real server with the production web build, on a database of its own. */
@@ -26,6 +27,7 @@ export const test = baseTest.extend<Fixtures>({
     await provide(async (options) => {
       const device = await openDevice(browser, server.url, options);
       devices.push(device);
+      await serializeNavigations(device.page);
       return device;
     });
     await Promise.all(devices.map(({ context }) => context.close()));
