@@ -96,13 +96,38 @@ describe("a CSV file", () => {
     expect(listErrors(await previewImport(admin, "jobs", content))).toEqual([expectedError]);
   });
 
-  test("with decimal commas does not read 1.200 hours as 1.2", async () => {
-    const result = await previewImport(
-      admin,
-      "balances",
-      "employee_number;pto_hours;sick_hours\n0412;46,5;1.200"
-    );
-    expect(listErrors(result)).toEqual(["2 sick_hours ambiguous_number"]);
+  const buildBalances = (...lines) => ["employee_number;pto_hours;sick_hours;as_of", ...lines].join("\n");
+
+  test.each(["0412;46,5;1.200", "0412;46.5;1,200"])(
+    "takes the decimal sign of %j from its other numbers",
+    async (line) => {
+      expect(await listValues("balances", buildBalances(line))).toMatchObject([
+        { ptoHours: "46.5", sickHours: "1200" }
+      ]);
+    }
+  );
+
+  test.each([
+    ["1/10/2027", "12/31/2026"],
+    ["10.01.2027", "31.12.2026"]
+  ])("takes the order of day and month in %s from %s", async (firstDate, secondDate) => {
+    const content = buildBalances(`0412;1;1;${firstDate}`, `0413;1;1;${secondDate}`);
+    expect(await listValues("balances", content)).toMatchObject([
+      { asOf: "2027-01-10" },
+      { asOf: "2026-12-31" }
+    ]);
+  });
+
+  test.each([
+    [["0412;46;1.200"], "2 sick_hours ambiguous_number"],
+    [["0412;46,5;1,200"], "2 sick_hours ambiguous_number"],
+    [["0412;46,5;1.200", "0413;8.25;1"], "2 sick_hours ambiguous_number"],
+    [["0412;1;1;1/10/2027"], "2 as_of ambiguous_date"],
+    [["0412;1;1;1/10/2027", "0413;1;1;12/31/2026", "0107;1;1;31/12/2026"], "2 as_of ambiguous_date"]
+  ])("whose values %j show no single notation reports %s", async (lines, expectedError) => {
+    expect(listErrors(await previewImport(admin, "balances", buildBalances(...lines)))).toEqual([
+      expectedError
+    ]);
   });
 
   test.each(["jobs", "people", "schedules", "balances"])(

@@ -2,6 +2,7 @@ import type { Column } from "@crewpost/core/imports/columns";
 import { type ImportError, importErrorCodeSchema } from "@crewpost/core/imports/schemas";
 import { Decimal } from "decimal.js";
 import type { z } from "zod";
+import { type Notation, numericDatePattern } from "./detectNotation";
 import type { Cell } from "./sheet";
 
 type CellError = Pick<ImportError, "code" | "detail">;
@@ -44,19 +45,30 @@ function parseNumberCell({ value, text }: Cell & { type: "number" }, schema: z.Z
   return isRounding ? displayedResult : exactResult;
 }
 
-/** With `hasDecimalCommas`, the point in "1.200" may separate thousands. */
-export function parseCell(cell: Cell, { schema, cellType }: Column, hasDecimalCommas: boolean): CellResult {
+/** The separator in "1,200" or "1.200" groups thousands if the rest of the file uses the other one for decimals. */
+function parseNumeral(numeral: string, schema: z.ZodType, notation: Notation): CellResult {
+  const separator = /^-?[$€£]? ?[1-9]\d{0,2}([.,])\d{3} ?[$€£]?$/.exec(numeral)?.[1];
+  const groupedResult = separator && parseText(numeral.replace(separator, ""), schema);
+  if (groupedResult && "value" in groupedResult) {
+    if (notation.decimalSign && notation.decimalSign !== separator) return groupedResult;
+    if (separator === "." && notation.mayUseDecimalCommas) return { code: "ambiguous_number" };
+  }
+  return parseText(numeral, schema);
+}
+
+function normalizeDate(text: string, { dateOrder }: Notation): string {
+  if (!dateOrder) return text;
+  return text.replace(numericDatePattern, dateOrder === "dayFirst" ? "$3-$2-$1" : "$3-$1-$2");
+}
+
+export function parseCell(cell: Cell, { schema, cellType }: Column, notation: Notation): CellResult {
   if (cell.type === "error" || formulaErrorPattern.test(cell.text)) return { code: "formula_error" };
   if (cell.type === "date" && cellType !== "date") return { code: "unexpected_date" };
   if (controlCharacterPattern.test(cell.text)) return { code: "invalid_character" };
 
   const text = cellType === "list" ? cell.text : cell.text.replace(/\s+/g, " ");
+  if (cellType === "date") return parseText(normalizeDate(text, notation), schema);
   if (cellType !== "number") return parseText(text, schema);
   if (cell.type === "number") return parseNumberCell(cell, schema);
-
-  const numeral = normalizeNumeral(text);
-  const mayGroupThousands = hasDecimalCommas && /^-?[1-9]\d{0,2}\.\d{3}$/.test(numeral);
-  if (mayGroupThousands && schema.safeParse(numeral.replace(".", "")).success)
-    return { code: "ambiguous_number" };
-  return parseText(numeral, schema);
+  return parseNumeral(normalizeNumeral(text), schema, notation);
 }

@@ -3,6 +3,7 @@ import { HttpError } from "@crewpost/core/api/errors";
 import { type ColumnSet, type ColumnValues, isColumnRequired } from "@crewpost/core/imports/columns";
 import { type ImportError, maxImportRowCount } from "@crewpost/core/imports/schemas";
 import { convertToSnakeCase } from "@crewpost/core/values/text";
+import { detectNotation } from "./detectNotation";
 import { countKnownHeadings, findTable, type Table } from "./findTable";
 import { parseCell } from "./parseCell";
 import { readCsv } from "./readCsv";
@@ -41,13 +42,6 @@ function isRepeatedHeader({ cells }: SheetRow, { header, columnIndexesByKey }: T
   return [...columnIndexesByKey.values()].every((index) => cells[index]?.text === header.cells[index]?.text);
 }
 
-/** Excel separates by semicolons exactly where the comma is the decimal sign. */
-function detectDecimalCommas({ rows, delimiter, columnIndexesByKey }: Table, columns: ColumnSet): boolean {
-  const hasDecimalComma = ([key, index]: [string, number]): boolean =>
-    columns[key]?.cellType === "number" && rows.some(({ cells }) => /,\d\d?$/.test(cells[index]?.text ?? ""));
-  return delimiter === ";" || [...columnIndexesByKey].some(hasDecimalComma);
-}
-
 async function parseTable<Columns extends ColumnSet>(
   table: Table,
   columns: Columns
@@ -59,7 +53,7 @@ async function parseTable<Columns extends ColumnSet>(
     throw new HttpError(400, "no_rows", `file has no rows below row ${header.rowNumber}`);
   if (rows.length > maxImportRowCount) throw createRowLimitError();
 
-  const hasDecimalCommas = detectDecimalCommas(table, columns);
+  const notation = detectNotation(table, columns);
   const headerWidth = header.cells.length;
   // Some exports end every row but the header with a separator.
   const expectedWidth = Math.max(headerWidth, Math.min(...rows.map(({ cells }) => cells.length)));
@@ -84,7 +78,7 @@ async function parseTable<Columns extends ColumnSet>(
       const cell = cells[columnIndexesByKey.get(key) ?? cells.length];
       const isEmpty = !cell || (column.cellType !== "number" && placeholderPattern.test(cell.text));
       if (isEmpty && !isColumnRequired(column)) continue;
-      const result = isEmpty ? ({ code: "required" } as const) : parseCell(cell, column, hasDecimalCommas);
+      const result = isEmpty ? ({ code: "required" } as const) : parseCell(cell, column, notation);
       if ("value" in result) values[key] = result.value;
       else errors.push({ ...result, rowNumber, column: convertToSnakeCase(key), value: cell?.text });
     }
