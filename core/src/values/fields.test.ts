@@ -49,6 +49,9 @@ test.each([
 
 test("an instant is normalised to UTC, and an impossible one is refused", () => {
   expect(parseValue(instantSchema, "2027-01-12T17:00:00-06:00")).toBe("2027-01-12T23:00:00.000Z");
+  expect(parseValue(instantSchema, "2027-01-13T00:15Z")).toBe("2027-01-13T00:15:00.000Z");
+  expect(parseValue(instantSchema, "2027-01-12T17:00-06:00")).toBe("2027-01-12T23:00:00.000Z");
+  expect(parseValue(instantSchema, "2027-01-12T17:00")).toBe("error: invalid_format");
   expect(parseValue(instantSchema, "2027-02-30T00:00:00Z")).toBe("error: invalid_format");
   expect(parseValue(instantSchema, "2199-12-31T23:00:00-06:00")).toBe("error: invalid_time");
 });

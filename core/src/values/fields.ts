@@ -62,9 +62,16 @@ function isSupportedYear(isoText: string): boolean {
   return isoText >= "1969" && isoText < "2200";
 }
 
+/** ISO 8601 allows `2027-01-13T00:15Z`, but zod checks the stricter RFC 3339. */
+function addMissingSeconds(isoText: string): string {
+  return isoText[16] === ":" ? isoText : `${isoText.slice(0, 16)}:00${isoText.slice(16)}`;
+}
+
 /** The output is UTC with milliseconds, so instants compare correctly as strings. */
-export const instantSchema = z.iso
-  .datetime({ offset: true, abort: true, error: "invalid_time" })
+export const instantSchema = z
+  .string("invalid_time")
+  .overwrite(addMissingSeconds)
+  .check(z.iso.datetime({ offset: true, abort: true, error: "invalid_time" }))
   .overwrite((text) => (text.length === 24 && text.endsWith("Z") ? text : new Date(text).toISOString()))
   .refine(isSupportedYear, "invalid_time");
 
