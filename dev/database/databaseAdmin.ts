@@ -6,7 +6,10 @@ export const devDatabaseUrl =
   process.env.DATABASE_URL ||
   `postgres://${encodeURIComponent(process.env.PGUSER ?? userInfo().username)}@localhost/crewpost_dev`;
 
+const exampleUrl = "postgres://user:password@localhost:5432/crewpost_dev";
+
 export function getDatabaseUrl(databaseName: string): string {
+  if (!URL.canParse(devDatabaseUrl)) throw new Error(`DATABASE_URL must be a URL such as ${exampleUrl}`);
   const url = new URL(devDatabaseUrl);
   url.pathname = `/${databaseName}`;
   return url.href;
@@ -27,7 +30,7 @@ export async function runAsDatabaseAdmin<Result>(
     throw new Error(
       `Cannot connect to PostgreSQL at ${client.host}:${client.port} as "${client.user}": ${message || code}\n` +
         "Start PostgreSQL, or set DATABASE_URL to a server and a role that may create databases, for example\n" +
-        "  DATABASE_URL=postgres://user:password@localhost:5432/crewpost_dev",
+        `  DATABASE_URL=${exampleUrl}`,
       { cause: error }
     );
   }

@@ -44,7 +44,7 @@ const hostname = flags.lan ? getLanAddress() : "localhost";
 const apiUrl = `http://${hostname}:${flags["api-port"]}`;
 const appUrl = `http://${hostname}:${flags["app-port"]}`;
 
-await prepareDevDatabase(flags.reset).catch(exitWithMessage);
+await prepareDevDatabase(devDatabaseUrl, flags.reset).catch(exitWithMessage);
 
 const server = await startLocalServer({
   databaseUrl: devDatabaseUrl,
