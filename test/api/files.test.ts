@@ -6,6 +6,7 @@ import { drawPhoto } from "@crewpost/dev/files/drawPhoto";
 import { uploadFile, uploadPhoto } from "@crewpost/dev/files/uploadFiles";
 import { deleteOwnerlessFilesTask } from "@crewpost/server/features/files/tasks";
 import { hashSha256 } from "@crewpost/server/shared/authorization/secrets";
+import { sql } from "kysely";
 import sharp from "sharp";
 import { beforeAll, expect, test } from "vitest";
 import { drawSidewaysPhoto, inspectImage } from "../support/images";
@@ -129,4 +130,29 @@ test("a member's 2,001st upload in an hour is refused, and other members are not
   await uploadPhoto(uploader);
   await expect(uploadPhoto(uploader)).rejects.toThrow(/429.*allows 2000/);
   await uploadPhoto(admin);
+});
+
+test("a member's uploads without a record are limited to 500 MB, also when sent at once", async () => {
+  const { admin, createMember } = await setUpOrganisation(server);
+  const uploader = await createMember("employee");
+  const body = Buffer.from(`%PDF-1.7\n${" ".repeat(900_000)}\n%%EOF\n`);
+  const sendPdf = (id = randomUUID()) => uploader.send(fileRoutes.uploadFile, { params: { id }, body });
+  const { id } = (await sendPdf()).body;
+  // Each file counts 20 kB more than its size, so these count 497 MB and leave room for two more PDFs.
+  await sql`insert into files (id, org_id, uploaded_by, uploaded_at, upload_hash, content_type, content)
+    select gen_random_uuid(), org_id, uploaded_by, uploaded_at, '', content_type, ''
+    from files, generate_series(1, 24850) where id = ${id}`.execute(server.db);
+
+  const results = await Promise.all([sendPdf(), sendPdf(), sendPdf(), sendPdf(), sendPdf()]);
+  expect(results.map(({ status }) => status).sort()).toEqual([201, 201, 413, 413, 413]);
+  await expect(uploadFile(uploader, body)).rejects.toThrow(/upload_quota_exceeded.*500000000 bytes/);
+  expect((await sendPdf(id)).status).toBe(200);
+  await uploadFile(admin, body);
+
+  await server.db
+    .updateTable("files")
+    .set({ ownerType: "invoice", ownerId: id })
+    .where("id", "=", id)
+    .execute();
+  expect((await sendPdf()).status).toBe(201);
 });

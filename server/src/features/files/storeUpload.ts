@@ -5,10 +5,7 @@ import { encodeImage } from "../../shared/files/encodeImage";
 import { assertCompletePdf, hasImageHeader, hasPdfHeader } from "../../shared/files/fileFormats";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { createIdConflictError } from "../../shared/http/idempotency";
-import { consumeRateLimits } from "../../shared/http/rateLimits";
-
-/** An admin uploads a pay stub for every employee at once. A phone's queue retries after a 429. */
-const maxUploadsPerHour = { admin: 20_000, other: 2000 };
+import { assertWithinUploadQuota, consumeUploadRateLimit } from "./uploadLimits";
 
 async function encodeUpload(
   upload: Uint8Array
@@ -21,25 +18,27 @@ async function encodeUpload(
   return { contentType: "application/pdf", content };
 }
 
-/** Needs no transaction, so no database connection is held while an image is decoded. */
+/** Holds no database connection while an image is decoded. */
 export async function storeUpload(
   context: MemberContext,
   id: string,
   upload: Uint8Array
 ): Promise<StoredFile> {
   const { db, member, now } = context;
-  const maxCount = maxUploadsPerHour[member.role === "admin" ? "admin" : "other"];
-  await consumeRateLimits(context.dependencies.database, [
-    { name: "uploads-by-member", subject: member.id, maxCount, windowSeconds: 3600 }
-  ]);
+  const { database } = context.dependencies;
+  await consumeUploadRateLimit(database, member);
   const uploadHash = hashSha256(upload);
   const encodedFile = await encodeUpload(upload);
-  const insertedFile = await db
-    .insertInto("files")
-    .values({ id, orgId: member.orgId, uploadedBy: member.id, uploadedAt: now, uploadHash, ...encodedFile })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning(["id", "contentType", "byteCount"])
-    .executeTakeFirst();
+  const insertedFile = await database.runTransaction(async (transaction) => {
+    const file = await transaction
+      .insertInto("files")
+      .values({ id, orgId: member.orgId, uploadedBy: member.id, uploadedAt: now, uploadHash, ...encodedFile })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning(["id", "contentType", "byteCount"])
+      .executeTakeFirst();
+    if (file) await assertWithinUploadQuota(transaction, member);
+    return file;
+  });
   if (insertedFile) return insertedFile;
 
   // A replay restarts the retention period of an ownerless file.
