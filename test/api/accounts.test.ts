@@ -124,6 +124,14 @@ describe("magic link and code", () => {
     }
   );
 
+  test("only unused links count towards the limit of 5 mails", async () => {
+    for (let signInCount = 0; signInCount < 6; signInCount++)
+      await verifyChallenge({ token: (await requestMagicMail()).token });
+    for (let unusedCount = 0; unusedCount < 5; unusedCount++) await requestMagicMail();
+    const body = { email: employee.email };
+    expect((await visitor.send(accountRoutes.requestMagicLink, { body })).status).toBe(429);
+  });
+
   test("a link expires after 10 minutes", async () => {
     const { token } = await requestMagicMail();
     server.clock.setInstant("2027-01-12T18:10:00Z");

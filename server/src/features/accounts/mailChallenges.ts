@@ -45,13 +45,13 @@ export function consumeChallenge(
   tokenHash: Buffer,
   purposes: LinkPurpose[],
   now: string
-): Promise<ChallengeRecipient | undefined> {
+): Promise<(ChallengeRecipient & { purpose: LinkPurpose }) | undefined> {
   return db
     .deleteFrom("mailChallenges")
     .where("tokenHash", "=", tokenHash)
     .where("purpose", "in", purposes)
     .where("expiresAt", ">", now)
-    .returning(["userId", "email"])
+    .returning(["userId", "email", "purpose"])
     .executeTakeFirst();
 }
 

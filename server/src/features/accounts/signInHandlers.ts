@@ -2,7 +2,7 @@ import { accountRoutes } from "@crewpost/core/accounts/routes";
 import { HttpError } from "@crewpost/core/api/errors";
 import { hashSha256 } from "../../shared/authorization/secrets";
 import { bindRoute } from "../../shared/http/bindRoute";
-import { consumeRateLimits } from "../../shared/http/rateLimits";
+import { consumeRateLimits, refundRateLimits } from "../../shared/http/rateLimits";
 import { enqueueTasks } from "../../shared/tasks/defineTask";
 import { issueAuthToken } from "./authTokens";
 import { consumeChallenge, findTokenHashByCode } from "./mailChallenges";
@@ -34,10 +34,10 @@ export const signInHandlers = [
 
   bindRoute(
     accountRoutes.verifyMagicLink,
-    async ({ db, body, now }) => {
+    async ({ db, body, now, ip, dependencies: { database } }) => {
       const tokenHash =
         "token" in body ? hashSha256(body.token) : await findTokenHashByCode(db, body.email, body.code, now);
-      return db.transaction().execute(async (transaction) => {
+      const { challenge, authToken } = await database.runTransaction(async (transaction) => {
         const challenge =
           tokenHash && (await consumeChallenge(transaction, tokenHash, ["sign-in", "invitation"], now));
         if (!challenge)
@@ -46,8 +46,11 @@ export const signInHandlers = [
             "token" in body ? "invalid_link" : "invalid_code",
             "token or code is wrong, used or expired"
           );
-        return issueAuthToken(transaction, challenge.userId, now, "mail");
+        return { challenge, authToken: await issueAuthToken(transaction, challenge.userId, now, "mail") };
       });
+      if (challenge.purpose === "sign-in")
+        await refundRateLimits(database, listMailLimits(challenge.email, ip));
+      return authToken;
     },
     { managesTransaction: true }
   ),

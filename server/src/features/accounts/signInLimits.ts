@@ -10,7 +10,7 @@ export function listPasswordLimits(email: string, ip: string): RateLimit[] {
   ];
 }
 
-/** The window equals a link's lifetime, so whoever is limited has a valid link in their inbox. */
+/** Only unused links count, and the window equals their lifetime, so whoever is limited has a valid link in their inbox. */
 export function listMailLimits(email: string, ip: string): RateLimit[] {
   return [
     { name: "mail-by-ip", subject: ip, maxCount: 1000, windowSeconds: 600 },
