@@ -5,7 +5,7 @@ import { allRoutes } from "@crewpost/core/routes";
 import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import { serverFeatures } from "./features/serverFeatures";
-import type { ServerDependencies } from "./shared/dependencies";
+import { closeDependencies, type ServerDependencies } from "./shared/dependencies";
 import { createErrorHandler } from "./shared/http/createErrorHandler";
 import { registerRoutes } from "./shared/http/registerRoutes";
 import { serveWebApp } from "./shared/http/serveWebApp";
@@ -17,9 +17,9 @@ import { startWorker } from "./shared/tasks/startWorker";
 
 const apiResponseHeaders = { "cache-control": "no-store", "x-content-type-options": "nosniff" };
 
-/** Builds the API, the realtime socket and the task worker on a migrated database. Closing it also closes the pool. */
+/** Builds the API, the realtime socket and the task worker on a migrated database. Closing it also closes `dependencies`. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
-  const { config, clock, database, eventBus } = dependencies;
+  const { config, clock } = dependencies;
   const app = fastify({
     loggerInstance: dependencies.logger as FastifyBaseLogger,
     // The built-in request log includes query strings.
@@ -72,8 +72,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   );
   app.addHook("onClose", async () => {
     await worker.stop();
-    await eventBus.close();
-    await database.pool.end();
+    await closeDependencies(dependencies);
   });
   return app;
 }

@@ -1,20 +1,16 @@
 import closeWithGrace from "close-with-grace";
-import { createProductionDependencies } from "./createProductionDependencies";
 import { createServer } from "./createServer";
-import { loadConfigOrExit } from "./shared/config/loadConfig";
-import { migrateDatabase } from "./shared/database/migrateDatabase";
-import { createLogger } from "./shared/logging/createLogger";
+import { exitWithError, initializeOrExit } from "./initializeOrExit";
 
 const shutdownTimeoutMs = 20_000;
 
-const config = loadConfigOrExit();
-const logger = createLogger("info");
-const dependencies = createProductionDependencies(config, logger);
-await migrateDatabase(dependencies.database, logger);
-const app = await createServer(dependencies);
+const { config, dependencies } = await initializeOrExit("info");
+const app = await createServer(dependencies).catch((error) =>
+  exitWithError("Cannot start the task worker on the database of DATABASE_URL", error)
+);
 
 closeWithGrace({ delay: shutdownTimeoutMs }, async ({ err }) => {
-  if (err) logger.fatal({ err }, "uncaught error");
+  if (err) dependencies.logger.fatal({ err }, "uncaught error");
   await app.close();
 });
 await app.listen({ host: config.host, port: config.port });

@@ -1,14 +1,12 @@
+import { EventEmitter } from "node:events";
 import { emailSchema, idSchema, nameSchema, timeZoneSchema } from "@crewpost/core/values/fields";
 import { InvalidArgumentError, program } from "commander";
-import { runOnce } from "graphile-worker";
+import { runOnce, type WorkerEvents } from "graphile-worker";
 import { z } from "zod";
-import { createProductionDependencies } from "./createProductionDependencies";
 import { sendInvitationTask } from "./features/memberships/invitations";
 import { createOrganisation, setLicenceActive } from "./features/organisations/licensing";
-import { loadConfigOrExit } from "./shared/config/loadConfig";
-import { migrateDatabase } from "./shared/database/migrateDatabase";
-import type { ServerDependencies } from "./shared/dependencies";
-import { createLogger } from "./shared/logging/createLogger";
+import { exitWithError, initializeOrExit } from "./initializeOrExit";
+import { closeDependencies, type ServerDependencies } from "./shared/dependencies";
 import { buildWorkerOptions } from "./shared/tasks/startWorker";
 
 function createOptionParser<Value>(
@@ -23,17 +21,17 @@ function createOptionParser<Value>(
 }
 
 async function runCommand(command: (dependencies: ServerDependencies) => Promise<string>): Promise<void> {
-  const dependencies = createProductionDependencies(loadConfigOrExit(), createLogger("warn"));
-  try {
-    await migrateDatabase(dependencies.database, dependencies.logger);
-    console.log(await command(dependencies));
-  } catch (error) {
-    console.error(error instanceof Error && error.message ? error.message : error);
-    process.exitCode = 1;
-  } finally {
-    await dependencies.eventBus.close();
-    await dependencies.database.pool.end();
-  }
+  const { dependencies } = await initializeOrExit("error");
+  console.log(await command(dependencies).catch((error) => exitWithError("The command failed", error)));
+  await closeDependencies(dependencies);
+}
+
+async function sendPendingInvitations(dependencies: ServerDependencies): Promise<void> {
+  const events: WorkerEvents = new EventEmitter();
+  events.on("job:error", ({ error }) =>
+    console.error(`Cannot send through SMTP_URL; a running server retries the invitation:\n${error}`)
+  );
+  await runOnce({ ...buildWorkerOptions([sendInvitationTask], dependencies), events });
 }
 
 const parseName = createOptionParser(nameSchema, "1 to 200 characters");
@@ -57,8 +55,7 @@ program
   .action((options) =>
     runCommand(async (dependencies) => {
       const { orgId } = await createOrganisation(dependencies, options);
-      // If SMTP is down, the task stays queued and a running server retries it.
-      await runOnce(buildWorkerOptions([sendInvitationTask], dependencies));
+      await sendPendingInvitations(dependencies);
       return `Created organisation ${orgId} and invited ${options.adminEmail}.`;
     })
   );

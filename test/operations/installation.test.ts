@@ -7,14 +7,27 @@ import { clockRoutes } from "@crewpost/core/clock/routes";
 import { customerRoutes } from "@crewpost/core/customers/routes";
 import { jobRoutes } from "@crewpost/core/jobs/routes";
 import { createApiCaller } from "@crewpost/dev/api/createApiCaller";
+import { createTemporaryDatabase } from "@crewpost/dev/database/createTemporaryDatabase";
 import { dropDatabase, getDatabaseUrl, runAsDatabaseAdmin } from "@crewpost/dev/database/databaseAdmin";
 import { startMailInbox } from "@crewpost/dev/fakes/startMailInbox";
+import { startTcpProxy } from "@crewpost/dev/fakes/startTcpProxy";
 import { startServerProcess } from "@crewpost/dev/server/startServerProcess";
 import { migrationsDirectory } from "@crewpost/server/paths";
 import { expect, onTestFinished, test } from "vitest";
 import { takeMail } from "../support/takeMail";
 
 const runCommand = promisify(execFile);
+const commonSettings = { PUBLIC_URL: "http://localhost", MAIL_FROM: "no-reply@example.com" };
+
+const runOperator = (settings, commandLine) =>
+  runCommand("npm", ["run", "--silent", "operator", "--", ...commandLine.split(" ")], {
+    env: { ...process.env, ...commonSettings, ...settings }
+  });
+const createOrganisation = (settings) =>
+  runOperator(
+    settings,
+    "create-organisation --name Acme --timezone America/Chicago --admin-email Owner@Example.com --admin-name Owner"
+  );
 
 async function createUnprivilegedDatabase() {
   const name = `crewpost_temporary_${randomBytes(6).toString("hex")}`;
@@ -30,16 +43,7 @@ async function createUnprivilegedDatabase() {
 
 test("as a role that is not a superuser, two processes migrate once, the operator creates an organisation and its admin clocks in", async () => {
   const inbox = await startMailInbox();
-  const settings = {
-    DATABASE_URL: await createUnprivilegedDatabase(),
-    SMTP_URL: inbox.smtpUrl,
-    PUBLIC_URL: "http://localhost",
-    MAIL_FROM: "no-reply@example.com"
-  };
-  const runOperator = (...commandArguments) =>
-    runCommand("npm", ["run", "--silent", "operator", "--", ...commandArguments], {
-      env: { ...process.env, ...settings }
-    });
+  const settings = { DATABASE_URL: await createUnprivilegedDatabase(), SMTP_URL: inbox.smtpUrl };
   const servers = await Promise.all([startServerProcess(settings), startServerProcess(settings)]);
   onTestFinished(() => Promise.all([...servers.map((server) => server.stop()), inbox.close()]));
   let log = "";
@@ -52,17 +56,7 @@ test("as a role that is not a superuser, two processes migrate once, the operato
   ]);
   expect(Number(migrationCount)).toBe(readdirSync(migrationsDirectory).length);
 
-  const { stdout } = await runOperator(
-    "create-organisation",
-    "--name",
-    "Acme",
-    "--timezone",
-    "America/Chicago",
-    "--admin-email",
-    "Owner@Example.com",
-    "--admin-name",
-    "Owner"
-  );
+  const { stdout } = await createOrganisation(settings);
   const [orgId] = /[0-9a-f-]{36}/.exec(stdout);
   const invitation = await takeMail(inbox, "owner@example.com", /Acme invited you/);
   const { token } = await createApiCaller(servers[0].url).call(accountRoutes.verifyMagicLink, {
@@ -92,25 +86,34 @@ test("as a role that is not a superuser, two processes migrate once, the operato
     [token, invitation.token, "41.881234", "owner@example.com"].filter((secret) => log.includes(secret))
   ).toEqual([]);
 
-  await runOperator("set-licence", "--org-id", orgId, "--active", "false");
+  await runOperator(settings, `set-licence --org-id ${orgId} --active false`);
   expect((await admin.send(clockRoutes.getClockStatus)).body.code).toBe("licence_inactive");
-  await expect(runOperator("set-licence", "--org-id", randomUUID(), "--active", "true")).rejects.toThrow(
+  await expect(runOperator(settings, `set-licence --org-id ${randomUUID()} --active true`)).rejects.toThrow(
     /does not exist/
   );
 }, 240_000);
 
-test("a missing setting stops the start with a message that names it", async () => {
+test.each([
+  ["a missing setting", { SMTP_URL: "" }, /^Invalid settings:\nSMTP_URL must be set.*\n$/],
+  ["a missing database", {}, /^Cannot open .* DATABASE_URL:\ndatabase "crewpost_missing" does not exist\n$/]
+])("%s stops the start with a message that names it", async (_name, settings, expectedMessage) => {
   const env = {
     ...process.env,
-    DATABASE_URL: getDatabaseUrl("unused"),
-    PUBLIC_URL: "http://localhost",
-    MAIL_FROM: "no-reply@example.com",
-    SMTP_URL: ""
+    ...commonSettings,
+    DATABASE_URL: getDatabaseUrl("crewpost_missing"),
+    SMTP_URL: "smtp://localhost",
+    ...settings
   };
   await expect(
-    runCommand(process.execPath, ["--import", "tsx", "server/src/main.ts"], { env })
-  ).rejects.toMatchObject({
-    code: 1,
-    stderr: expect.stringContaining("SMTP_URL must be set")
-  });
+    runCommand(process.execPath, ["--no-warnings", "--import", "tsx", "server/src/main.ts"], { env })
+  ).rejects.toMatchObject({ code: 1, stderr: expect.stringMatching(expectedMessage) });
+});
+
+test("the operator is told when the invitation cannot be sent", async () => {
+  const [database, inbox] = await Promise.all([createTemporaryDatabase(), startMailInbox()]);
+  const smtpProxy = await startTcpProxy(inbox.smtpUrl);
+  onTestFinished(() => Promise.all([database.drop(), smtpProxy.close(), inbox.close()]));
+  smtpProxy.setAvailable(false);
+  const settings = { DATABASE_URL: database.url, SMTP_URL: smtpProxy.url };
+  expect((await createOrganisation(settings)).stderr).toContain("Cannot send through SMTP_URL");
 });

@@ -19,6 +19,13 @@ test("the four required settings are enough, and blank optional ones count as un
 });
 
 test.each([
+  ["true", "loopback,linklocal,uniquelocal"],
+  ["10.0.0.0/8, ::1", "10.0.0.0/8, ::1"]
+])("TRUST_PROXY=%s trusts %s", (value, expectedProxies) => {
+  expect(loadConfig({ ...settings, TRUST_PROXY: value }).trustProxy).toBe(expectedProxies);
+});
+
+test.each([
   ["DATABASE_URL", undefined],
   ["PUBLIC_URL", undefined],
   ["SMTP_URL", undefined],
@@ -29,6 +36,8 @@ test.each([
   ["SMTP_URL", "smtp://mail.example.com?ignoreTLS=true"],
   ["PORT", "eighty"],
   ["TRUST_PROXY", "my-proxy"],
+  ["TRUST_PROXY", "2"],
+  ["TRUST_PROXY", "10.0.0.1 10.0.0.2"],
   ["MAPBOX_ACCESS_TOKEN", "sk.secret"]
 ])("%s=%s is refused by name", (name, value) => {
   expect(() => loadConfig({ ...settings, [name]: value })).toThrow(new RegExp(`^${name} must`));

@@ -22,3 +22,9 @@ export interface ServerDependencies {
   eventBus: EventBus;
   logger: Logger;
 }
+
+export async function closeDependencies({ mailer, eventBus, database }: ServerDependencies): Promise<void> {
+  mailer.close();
+  await eventBus.close();
+  await database.pool.end();
+}

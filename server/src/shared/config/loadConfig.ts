@@ -25,6 +25,11 @@ function createUrlSchema(protocol: RegExp, example: string): z.ZodURL {
   return z.url({ protocol, abort: true, error: `must be set to a URL such as ${example}` });
 }
 
+function isAddressList(text: string): boolean {
+  const addressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+  return text.split(",").every((address) => addressSchema.safeParse(address.trim()).success);
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string("must be set").regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
   PUBLIC_URL: createUrlSchema(/^https?$/, "https://crewpost.example.com")
@@ -44,7 +49,7 @@ const environmentSchema = z.object({
   TRUST_PROXY: createOptionalSchema(
     z.union([
       z.stringbool(),
-      z.string().regex(/^[\da-f.:/, ]+$/i, "must be true, false or a list of IP addresses and CIDR ranges")
+      z.string().refine(isAddressList, "must be true, false or a list of IP addresses and CIDR ranges")
     ])
   ),
   MAPBOX_ACCESS_TOKEN: createOptionalSchema(
@@ -52,12 +57,11 @@ const environmentSchema = z.object({
   )
 });
 
-export class ConfigError extends Error {}
-
+/** Throws an error with one line for each invalid setting. */
 export function loadConfig(environment: NodeJS.ProcessEnv): ProductionConfig {
   const result = environmentSchema.safeParse(environment);
   if (!result.success) {
-    throw new ConfigError(
+    throw new Error(
       result.error.issues.map((issue) => `${issue.path.join(".")} ${issue.message}`).join("\n")
     );
   }
@@ -77,15 +81,4 @@ export function loadConfig(environment: NodeJS.ProcessEnv): ProductionConfig {
       `https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/512/{z}/{x}/{y}@2x?access_token=${settings.MAPBOX_ACCESS_TOKEN}`,
     webDirectory: webBuildDirectory
   };
-}
-
-/** For entry points: prints the invalid settings and exits. */
-export function loadConfigOrExit(): ProductionConfig {
-  try {
-    return loadConfig(process.env);
-  } catch (error) {
-    if (!(error instanceof ConfigError)) throw error;
-    console.error(`Invalid settings:\n${error.message}`);
-    return process.exit(1);
-  }
 }

@@ -10,6 +10,7 @@ export interface Mail {
 
 export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
+  close(): void;
 }
 
 const smtpTimeoutMs = 10_000;
@@ -17,6 +18,9 @@ const smtpTimeoutMs = 10_000;
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
+    pool: true,
+    // The worker retries, with backoff.
+    maxRequeues: 0,
     requireTLS: !isLoopbackUrl(smtpUrl),
     // A relay on loopback usually offers STARTTLS with a certificate that cannot be verified.
     ignoreTLS: isLoopbackUrl(smtpUrl),
@@ -27,6 +31,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   return {
     async sendMail(mail) {
       await transport.sendMail({ ...mail, from });
-    }
+    },
+    close: () => transport.close()
   };
 }
