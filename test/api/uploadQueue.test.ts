@@ -1,14 +1,27 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { clockRoutes } from "@crewpost/core/clock/routes";
+import { fileRoutes } from "@crewpost/core/files/routes";
+import { buildScoredItems, getInspectionSignedContent } from "@crewpost/core/inspections/inspectionRules";
 import { inspectionRoutes } from "@crewpost/core/inspections/routes";
 import { inspectionTemplateRoutes } from "@crewpost/core/inspectionTemplates/routes";
+import { hashSignedContent } from "@crewpost/core/signatures/signing";
+import { ticketRoutes } from "@crewpost/core/tickets/routes";
+import { getTicketSignedContent } from "@crewpost/core/tickets/ticketChanges";
+import { createWorkInputBuilder } from "@crewpost/dev/api/createWorkInputBuilder";
 import { setUpOrganisation } from "@crewpost/dev/api/setUpOrganisation";
+import { drawSignature } from "@crewpost/dev/files/drawSignature";
 import { createSimulatedPhone } from "@crewpost/dev/simulation/createSimulatedPhone";
 import { punchWrite } from "@crewpost/mobile/src/features/clock/api/punchWrite";
-import { inspectionWrite } from "@crewpost/mobile/src/features/inspections/api/inspectionWrites";
+import {
+  inspectionReducers,
+  inspectionWrite
+} from "@crewpost/mobile/src/features/inspections/api/inspectionWrites";
+import { signatureWrites } from "@crewpost/mobile/src/features/inspections/api/signatureWrites";
+import { ticketEditWrite, ticketSignWrite } from "@crewpost/mobile/src/features/tickets/api/ticketWrites";
 import { createUploadQueue } from "@crewpost/mobile/src/shared/files/createUploadQueue";
+import { applyQueuedWrites } from "@crewpost/mobile/src/shared/offline/queueReducers";
 import sharp from "sharp";
-import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { registerTestServer } from "../support/registerTestServer";
 
 const server = registerTestServer({ now: "2027-01-12T18:00:00Z" });
@@ -31,7 +44,13 @@ beforeEach(async () => {
   template = await admin.call(inspectionTemplateRoutes.createTemplate, {
     body: { id: randomUUID(), name: "Nightly", items }
   });
-  phone = createSimulatedPhone(server.url, admin, [punchWrite, inspectionWrite]);
+  phone = createSimulatedPhone(server.url, admin, [
+    punchWrite,
+    inspectionWrite,
+    ...Object.values(signatureWrites),
+    ticketEditWrite,
+    ticketSignWrite
+  ]);
   phone.interceptRequest = () => Promise.reject(new Error("the network is unreachable"));
   await phone.startApp();
 });
@@ -60,8 +79,9 @@ async function enqueueInspection(photoCount) {
     scores,
     deviceTime
   };
-  await phone.enqueueWrite(inspectionWrite, { body });
-  return body;
+  const inspection = { ...body, notes: null, scores: buildScoredItems(template.items, scores) };
+  await phone.enqueueWrite(inspectionWrite, { body }, { metadata: { inspection } });
+  return inspection;
 }
 
 /** Returns the list to which the resource name of each answered request is appended. */
@@ -122,6 +142,87 @@ test("a photo that the server deleted before its record arrived is uploaded agai
   expect((await admin.call(inspectionRoutes.getInspection, { params: { id } })).scores[0]).toMatchObject(
     scores[0]
   );
+});
+
+describe("dropping a file that the phone has lost", () => {
+  const getRecord = (route, { id }) => admin.call(route, { params: { id } });
+  const getImageWidth = async (id) =>
+    (await sharp((await admin.send(fileRoutes.getFile, { params: { id } })).body).metadata()).width;
+
+  async function enqueueSignature(definition, signedContent) {
+    const fileId = randomUUID();
+    const content = await drawSignature("Cleo");
+    await phone.fileStores.unsent.writeFile(fileId, { contentType: "image/png", content });
+    const contentHash = hashSignedContent(signedContent);
+    await phone.enqueueWrite(definition, {
+      params: { id: signedContent.id },
+      body: { id: randomUUID(), fileId, contentHash, deviceTime, signerName: "Cleo" }
+    });
+    return fileId;
+  }
+
+  async function loseAndDropFile(id, beforeRequest?) {
+    await phone.fileStores.unsent.deleteFiles([id]);
+    await restartOnline(beforeRequest);
+    await expect.poll(() => phone.listWrites().find(({ refusal }) => refusal)?.id).toBe(id);
+    await phone.uploadQueue.dropFile(id);
+  }
+
+  test("keeps both signatures of an inspection, with a placeholder for that photo only", async () => {
+    const inspection = await enqueueInspection(2);
+    for (const definition of Object.values(signatureWrites))
+      await enqueueSignature(definition, getInspectionSignedContent(inspection));
+    await loseAndDropFile(inspection.scores[0].photo);
+    await waitForEmptyQueue();
+
+    const { scores, status, isSignedOff } = await getRecord(inspectionRoutes.getInspection, inspection);
+    expect([status, isSignedOff]).toEqual(["signed", true]);
+    expect([await getImageWidth(scores[0].photo), await getImageWidth(scores[1].photo)]).toEqual([200, 900]);
+  });
+
+  test("keeps the signature of a ticket, and a photo that the server already has", async () => {
+    const { buildTicket, buildEdit } = createWorkInputBuilder(server);
+    const ticket = await admin.call(ticketRoutes.createTicket, buildTicket(job.id));
+    const photos = [await savePhoto()];
+    await admin.call(fileRoutes.uploadFile, { params: { id: photos[0] }, body: photo });
+    await phone.enqueueWrite(
+      ticketEditWrite,
+      buildEdit(ticket.id, { addedPhotos: photos, action: "complete" })
+    );
+    await enqueueSignature(ticketSignWrite, getTicketSignedContent({ ...ticket, photos }));
+    await loseAndDropFile(photos[0]);
+    await waitForEmptyQueue();
+
+    expect(await getRecord(ticketRoutes.getTicket, ticket)).toMatchObject({ status: "signed", photos });
+    expect(await getImageWidth(photos[0])).toBe(900);
+  });
+
+  test("removes the photo from an unsigned inspection, which can then be signed while it is still queued", async () => {
+    const { id, scores } = await enqueueInspection(1);
+    await loseAndDropFile(scores[0].photo, () => new Promise(() => {}));
+    const route = inspectionRoutes.getInspection;
+    const queued = applyQueuedWrites(
+      inspectionReducers,
+      route,
+      { params: { id } },
+      undefined,
+      phone.listWrites()
+    );
+    await enqueueSignature(signatureWrites.signature, getInspectionSignedContent(queued));
+    await restartOnline();
+
+    await expect.poll(async () => (await admin.send(route, { params: { id } })).body.status).toBe("signed");
+    expect((await getRecord(route, { id })).scores[0].photo).toBeNull();
+  });
+
+  test("never passes the placeholder off as a signature", async () => {
+    const inspection = await enqueueInspection(1);
+    await loseAndDropFile(
+      await enqueueSignature(signatureWrites.signature, getInspectionSignedContent(inspection))
+    );
+    await expect.poll(phone.listWrites).toMatchObject([{ refusal: { status: 400 } }]);
+    expect((await getRecord(inspectionRoutes.getInspection, inspection)).status).toBe("submitted");
+  });
 });
 
 test("discarding a record deletes its photos and uploads, and no others", async () => {

@@ -5,6 +5,7 @@ import type { QueuedWrite } from "../offline/queuedWrite";
 import { createSerialExecutor } from "../utils/createSerialExecutor";
 import { collectIds, removeFileReference } from "./fileReferences";
 import type { FileStores } from "./fileStore";
+import { missingPhotoPlaceholder } from "./missingPhotoPlaceholder";
 import { createUploadWrite, isUpload } from "./uploadWrite";
 
 /** An unsaved form in another browser tab may hold a file that no draft or write refers to. */
@@ -15,7 +16,7 @@ export interface UploadQueue extends Pick<WriteQueue, "enqueueWrite"> {
   listUnsentFileIds(body: unknown): Promise<string[]>;
   retryWrite(write: QueuedWrite): Promise<void>;
   discardWrite(write: QueuedWrite): Promise<void>;
-  /** Sends the writes that wait for a refused file without it. */
+  /** Sends the writes that wait for a refused file without it. In a signed record, a placeholder takes its id. */
   dropFile(fileId: string): Promise<void>;
   /** Moves the files of a write that the server has acknowledged to the recent files. */
   releaseFiles(write: QueuedWrite): Promise<void>;
@@ -27,6 +28,10 @@ interface UploadQueueDependencies {
   fileStores: Pick<FileStores, "unsent" | "recent">;
   /** Every user's drafts. */
   getDrafts(): unknown;
+}
+
+function isSignature({ body }: QueuedWrite): boolean {
+  return typeof body === "object" && body !== null && "contentHash" in body;
 }
 
 export function createUploadQueue({
@@ -69,6 +74,19 @@ export function createUploadQueue({
     await unsent.deleteFiles(unreferencedIds);
   }
 
+  function isCoveredBySignature(write: QueuedWrite): boolean {
+    return (
+      !isSignature(write) &&
+      listWrites().some((other) => other.orderKey === write.orderKey && isSignature(other))
+    );
+  }
+
+  async function replaceWithPlaceholder(fileId: string): Promise<void> {
+    await unsent.deleteFiles([fileId]);
+    await unsent.writeFile(fileId, missingPhotoPlaceholder);
+    await queue.retryWrite(fileId);
+  }
+
   return {
     listUnsentFileIds,
     enqueueWrite(definition, input, options) {
@@ -98,9 +116,10 @@ export function createUploadQueue({
       }),
     dropFile: (fileId) =>
       runSerially(async () => {
-        for (const { id, body, dependsOn } of listWrites().filter((write) =>
-          write.dependsOn.includes(fileId)
-        )) {
+        const writes = listWrites().filter(({ dependsOn }) => dependsOn.includes(fileId));
+        // The hash of a signature includes the record's file ids.
+        if (writes.some(isCoveredBySignature)) return replaceWithPlaceholder(fileId);
+        for (const { id, body, dependsOn } of writes) {
           await queue.retryWrite(id, {
             body: removeFileReference(body, fileId),
             dependsOn: dependsOn.filter((dependencyId) => dependencyId !== fileId)

@@ -23,6 +23,8 @@ export function createUploadWrite(unsentFiles: FileStore): WriteDefinition {
     // One key for all uploads: without a connection only the first is retried, not each of a hundred.
     getOrderKey: () => "files",
     continuesAfterRefusal: true,
+    // A placeholder conflicts with its photo if the server stored that before the phone lost it.
+    settledErrorCodes: ["id_conflict"],
     buildBody: ({ id }) => readUnsentFile(unsentFiles, id),
     describeWrite: (_write, t) => ({ title: t("files.photo"), lines: [] })
   };

@@ -11,13 +11,14 @@ import { inspectionTemplateRoutes } from "@crewpost/core/inspectionTemplates/rou
 import { getNextDueDate } from "@crewpost/core/inspectionTemplates/templateRules";
 import { getLocalDate } from "@crewpost/core/time/zones";
 import { formatInstant, joinDetails } from "../../../shared/i18n/format";
-import type { WriteDefinition } from "../../../shared/offline/queuedWrite";
+import type { TypedWrite, WriteDefinition } from "../../../shared/offline/queuedWrite";
 import { defineQueueReducer } from "../../../shared/offline/queueReducers";
 
-export const inspectionWrite: WriteDefinition<
-  typeof inspectionRoutes.createInspection,
-  { inspection: Inspection }
-> = {
+interface Metadata {
+  inspection: Inspection;
+}
+
+export const inspectionWrite: WriteDefinition<typeof inspectionRoutes.createInspection, Metadata> = {
   route: inspectionRoutes.createInspection,
   lane: "records",
   getOrderKey: ({ body }) => body.id,
@@ -37,6 +38,18 @@ export const inspectionWrite: WriteDefinition<
   })
 };
 
+/** The photos are the body's, from which a refused one may have been dropped. */
+function getQueuedInspection({
+  body,
+  metadata: { inspection }
+}: TypedWrite<typeof inspectionRoutes.createInspection, Metadata>): Inspection {
+  const photoIds = new Set(body.scores.map(({ photo }) => photo));
+  const scores = inspection.scores.map((item) =>
+    photoIds.has(item.photo) ? item : { ...item, photo: null }
+  );
+  return { ...inspection, scores };
+}
+
 function prependInspection(page: Page<InspectionSummary>, inspection: Inspection): Page<InspectionSummary> {
   if (page.items.some(({ id }) => id === inspection.id)) return page;
   return { ...page, items: [inspectionSummarySchema.parse(inspection), ...page.items] };
@@ -44,8 +57,7 @@ function prependInspection(page: Page<InspectionSummary>, inspection: Inspection
 
 export const inspectionReducers = [
   defineQueueReducer(inspectionWrite, inspectionRoutes.getInspection, {
-    createData: ({ metadata: { inspection } }, { params }) =>
-      inspection.id === params.id ? inspection : undefined
+    createData: (write, { params }) => (write.id === params.id ? getQueuedInspection(write) : undefined)
   }),
   defineQueueReducer(inspectionWrite, inspectionRoutes.listInspections, {
     applyWrite: (page, { metadata: { inspection } }, { query: { jobId } }) =>
