@@ -50,7 +50,7 @@ describe("location", () => {
       { lat: 41.907, accuracyM: 3000 },
       { inGeofence: true, flags: ["low_accuracy"] }
     ],
-    [{ locationMocked: true }, { inGeofence: true, flags: ["mock_location"] }],
+    [{ locationMocked: true }, { inGeofence: true, flags: ["mock_location"], locationMocked: true }],
     [
       { lat: null, lng: null, locationError: "permission_denied" },
       { inGeofence: false, flags: ["no_location"], locationError: "permission_denied" }

@@ -23,7 +23,7 @@ export const clockRoutes = {
     body: punchInputSchema,
     status: 201,
     idempotent: true,
-    response: punchSchema,
+    response: punchSchema.extend({ locationMocked: punchInputSchema.shape.locationMocked }),
     topics: [punchTopic, ownPunchTopic]
   }),
   getClockStatus: defineRoute({

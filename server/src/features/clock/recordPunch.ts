@@ -1,7 +1,7 @@
 import { createNotFoundError, HttpError } from "@crewpost/core/api/errors";
 import { applyPunch, getPunchErrorCode } from "@crewpost/core/clock/applyPunch";
 import { type clockRoutes, ownPunchTopic, punchTopic } from "@crewpost/core/clock/routes";
-import type { Punch } from "@crewpost/core/clock/schemas";
+import type { Punch, PunchInput } from "@crewpost/core/clock/schemas";
 import { clampToNow } from "@crewpost/core/time/clampToNow";
 import { includeShiftJobs, isJobInScope } from "../../shared/authorization/scope";
 import type { HandlerContext } from "../../shared/http/bindRoute";
@@ -40,11 +40,11 @@ async function storePunch(context: PunchRequest): Promise<Punch> {
     }
 
     const result = applyPunch(body, {
-      ...snapshot,
       employeeId: member.id,
       receivedAt: now,
       lateThresholdMinutes: member.organisation.lateThresholdMinutes,
-      isJobInScope: isJobInScope(includeShiftJobs(member), body.jobId)
+      isJobInScope: isJobInScope(includeShiftJobs(member), body.jobId),
+      ...snapshot
     });
     if (!result) throw createNotFoundError("job", body.jobId);
 
@@ -68,7 +68,9 @@ async function storePunch(context: PunchRequest): Promise<Punch> {
 }
 
 /** Every punch is stored. One that does not count is then answered with an error, also when it is replayed. */
-export async function recordPunch(context: PunchRequest): Promise<Punch> {
+export async function recordPunch(
+  context: PunchRequest
+): Promise<Punch & Pick<PunchInput, "locationMocked">> {
   const punch = await storePunch(context);
   const errorCode = getPunchErrorCode(punch);
   if (errorCode === "job_out_of_scope") {
@@ -85,5 +87,5 @@ export async function recordPunch(context: PunchRequest): Promise<Punch> {
       `punch.type "${punch.type}" at ${punch.at} breaks the order of the employee's accepted punches`
     );
   }
-  return punch;
+  return { locationMocked: context.body.locationMocked, ...punch };
 }

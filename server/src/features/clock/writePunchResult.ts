@@ -86,9 +86,9 @@ const insertInBatch = batchCalls<Punch & WriteFields, boolean>(async (pool, inpu
 export async function writePunchResult(
   pool: pg.Pool,
   { punch, changedPunches }: PunchResult,
-  fields: WriteFields
+  { orgId, requestHash, version }: WriteFields
 ): Promise<boolean> {
-  const input = { ...punch, ...fields };
+  const input = { orgId, requestHash, version, ...punch };
   // A punch that its batch skips or fails is stored alone, so that one punch's error cannot refuse another.
   if (changedPunches.length === 0 && (await insertInBatch(pool, input).catch(() => false))) return true;
   const values = [JSON.stringify(input), JSON.stringify(changedPunches)];
