@@ -60,6 +60,7 @@ test("after a lost reply, a 401 and a new sign-in, each write is stored once wit
 });
 
 test.each([
+  ["500", { status: 500, data: '{"code":"internal_error","message":""}' }],
   ["503", { status: 503, data: '{"code":"unavailable","message":""}' }],
   ["429", { status: 429, data: '{"code":"rate_limited","message":""}' }],
   ["a Wi-Fi login page", { status: 200, data: "<html>Sign in to Wi-Fi</html>" }],

@@ -7,7 +7,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClient } from "@tanstack/react-query";
 import type { AxiosAdapter } from "axios";
 import { createApiClient } from "../shared/api/createApiClient";
-import { NetworkError } from "../shared/api/errors";
+import { isApiUnreachable } from "../shared/api/errors";
 import { buildQueryKey, refetchAfterWrite, refetchQueries, routesById } from "../shared/api/queryKeys";
 import { createDeviceClock } from "../shared/device/createDeviceClock";
 import type { LocationSource } from "../shared/device/readLocation";
@@ -106,7 +106,7 @@ export function createServices(
     }),
     onServerTime: clock.observeServerTime,
     onSettled(error, token) {
-      connection.reportReachability(!(error instanceof NetworkError));
+      connection.reportReachability(!isApiUnreachable(error));
       if (error instanceof HttpError && token && token === session.store.getState().credentials?.token)
         handleRefusal(error);
     }

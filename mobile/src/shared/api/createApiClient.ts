@@ -10,7 +10,7 @@ import {
   type UntypedRouteInput
 } from "@crewpost/core/api/route";
 import { type AxiosAdapter, type AxiosResponse, create as createAxios } from "axios";
-import { NetworkError } from "./errors";
+import { NetworkError, ServerError } from "./errors";
 
 const requestTimeoutMs = 20_000;
 const fileTransferTimeoutMs = 180_000;
@@ -32,7 +32,7 @@ interface RequestOptions {
 }
 
 export interface ApiClient {
-  /** Rejects with an `HttpError` when the API refuses, and otherwise with a `NetworkError`. */
+  /** Rejects with an `HttpError` when the API refuses, a `ServerError` on a 5xx, and otherwise a `NetworkError`. */
   request<R extends Route>(
     route: R,
     input: RouteInput<R>,
@@ -53,9 +53,9 @@ function parseJsonBody(data: string | ArrayBuffer): unknown {
   return JSON.parse(typeof data === "string" ? data : new TextDecoder().decode(data));
 }
 
-/** Throws an `HttpError` for a refusal by the API, and any other error for a response that the API did not write. */
+/** Throws a parse error for a response that the API did not write. */
 function parseResponse(route: Route, { status, headers, data }: AxiosResponse): unknown {
-  if (status >= 500) throw new Error(`status ${status}`);
+  if (status >= 500) throw new ServerError(status, `${getRouteId(route)} failed with status ${status}`);
   if (status >= 300) {
     const { code, message, fields, details } = errorBodySchema.parse(parseJsonBody(data));
     throw new HttpError(status, code, message, fields, details);
@@ -109,7 +109,7 @@ export function createApiClient({
         return result;
       } catch (cause) {
         const error =
-          cause instanceof HttpError
+          cause instanceof HttpError || cause instanceof ServerError
             ? cause
             : new NetworkError(`${getRouteId(route)} got no valid response`, { cause });
         if (!signal?.aborted) onSettled?.(error, token);

@@ -67,6 +67,7 @@ export const en = {
   errors: {
     unknown: "Something went wrong. Try again.",
     network: "Crewpost did not answer. Check your connection, or try again in a moment.",
+    server: "Crewpost has a problem. It is not your phone. Try again in a moment.",
     storage_full: "Not saved: this phone's storage is full. Free some space and try again.",
     forbidden: "Not enabled by your employer/contractor.",
     not_found: "This no longer exists, or you no longer have access to it.",

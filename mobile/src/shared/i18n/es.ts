@@ -14,7 +14,7 @@ export const es: typeof en = {
   loading: "Cargando",
   choose: "Elegir",
   all: "Todas",
-  queued: "En cola",
+  queued: "Por enviar",
   optionalLabel: "{{label}} (opcional)",
   selectedCount: "{{count}} seleccionados",
   showMore: "Mostrar {{count}} más",
@@ -69,6 +69,7 @@ export const es: typeof en = {
   errors: {
     unknown: "Algo salió mal. Inténtalo de nuevo.",
     network: "Crewpost no respondió. Revisa tu conexión o inténtalo de nuevo en un momento.",
+    server: "Crewpost tiene un problema. No es tu teléfono. Inténtalo de nuevo en un momento.",
     storage_full:
       "No se guardó: el almacenamiento del teléfono está lleno. Libera espacio e inténtalo de nuevo.",
     forbidden: "No habilitado por tu empleador/contratista.",

@@ -144,8 +144,6 @@ export function createWriteQueue({
       if (!isRefusal(error)) throw error;
       // Storing the refusal would restore a write that was discarded meanwhile, or sent by another browser tab.
       if (!findWrite(write.id)) return;
-      // An upload can be discarded with its record while it is being sent.
-      if (!findWrite(write.id)) return;
       if (!definition.settledErrorCodes?.includes(error.code)) {
         await saveWrite({ ...write, refusal: { status: error.status, code: error.code } });
         return onRefused?.(error);

@@ -2,7 +2,7 @@ import { HttpError } from "@crewpost/core/api/errors";
 import { payRoutes } from "@crewpost/core/pay/routes";
 import type { PayPeriod } from "@crewpost/core/pay/schemas";
 import { useState } from "react";
-import { describeError, NetworkError } from "../../../shared/api/errors";
+import { describeError, isApiUnreachable } from "../../../shared/api/errors";
 import { refetchAfterWrite } from "../../../shared/api/queryKeys";
 import type { PickedDocument } from "../../../shared/files/pickDocuments";
 import { useUploadPdf } from "../../../shared/files/useUploadPdf";
@@ -46,7 +46,7 @@ export function usePayBatchUpload(): PayBatchUpload {
         } catch (error) {
           if (error instanceof HttpError && error.code === "pay_document_exists") continue;
           failedFiles.push({ ...file, errorText: describeError(error) });
-          if (error instanceof NetworkError) break;
+          if (isApiUnreachable(error)) break;
         }
       }
       setProgress(null);

@@ -53,6 +53,7 @@ export const en = {
     ptoSummary: "PTO {{ptoHours}} h",
     sickSummary: "Sick {{sickHours}} h",
     none: "No balances yet",
+    loadFailed: "Balances did not load.",
     notPosted: "Your employer has not posted your PTO and sick balances.",
     import: "Import balances"
   },

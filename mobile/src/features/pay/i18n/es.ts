@@ -60,6 +60,7 @@ export const es: typeof en = {
     ptoSummary: "PTO {{ptoHours}} h",
     sickSummary: "Enfermedad {{sickHours}} h",
     none: "Sin saldos",
+    loadFailed: "Los saldos no se cargaron.",
     notPosted: "Tu empleador no ha publicado tus saldos de tiempo libre y por enfermedad.",
     import: "Importar saldos"
   },

@@ -18,7 +18,7 @@ export const en = {
   dropPhoto: {
     action: "Send without this photo",
     title: "Send without this photo?",
-    message: "Everything else is kept. If it was already signed, it has to be signed again.",
+    message: "Everything else is kept. A signed record stays signed, and shows that a photo is missing.",
     confirm: "Remove photo and send"
   },
   discard: {

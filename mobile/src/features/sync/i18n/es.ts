@@ -20,7 +20,7 @@ export const es: typeof en = {
   dropPhoto: {
     action: "Enviar sin esta foto",
     title: "¿Enviar sin esta foto?",
-    message: "Todo lo demás se conserva. Si ya estaba firmado, habrá que firmarlo de nuevo.",
+    message: "Todo lo demás se conserva. Un registro firmado sigue firmado e indica que falta una foto.",
     confirm: "Quitar la foto y enviar"
   },
   discard: {
