@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { fileRoutes } from "@crewpost/core/files/routes";
+import { membershipRoutes } from "@crewpost/core/memberships/routes";
 import { ticketRoutes } from "@crewpost/core/tickets/routes";
 import { createApiCaller } from "@crewpost/dev/api/createApiCaller";
 import { createWorkInputBuilder } from "@crewpost/dev/api/createWorkInputBuilder";
@@ -14,10 +15,10 @@ import { createAccessFixture } from "./access/accessFixture";
 const server = registerTestServer({ now: "2027-01-12T18:00:00.000Z" });
 const { buildTicket, buildEdit, buildSignature } = createWorkInputBuilder(server);
 const pricedFields = { billable: true, lines: [{ desc: "Labor", qty: "2", rate: "37.50" }] };
-let job, employee, supervisor, customer, createMember;
+let job, admin, employee, supervisor, customer, createMember;
 
 beforeEach(async () => {
-  ({ job, employee, supervisor, customer, createMember } = await createAccessFixture(server));
+  ({ job, admin, employee, supervisor, customer, createMember } = await createAccessFixture(server));
 });
 
 const createTicket = (fields) => employee.call(ticketRoutes.createTicket, buildTicket(job.id, fields));
@@ -288,4 +289,22 @@ test("a completion from a phone whose clock is fast takes the time of receipt", 
     deviceTime: "2027-01-13T18:00:00.000Z"
   });
   expect(body.completedAt).toBe("2027-01-12T18:00:00.000Z");
+});
+
+test("a ticket that was written and signed offline arrives after its job is taken from the author", async () => {
+  const otherTicket = await supervisor.call(ticketRoutes.createTicket, buildTicket(job.id));
+  await admin.call(membershipRoutes.updateMembership, {
+    params: { id: employee.id },
+    body: { name: "Ana", role: "employee", grants: ["tickets.edit"], jobIds: [] }
+  });
+  const deviceTime = "2027-01-12T17:00:00.000Z";
+  const draft = await createTicket({ deviceTime });
+  const { body: ticket } = await sendEdit(employee, draft, { action: "complete", deviceTime });
+  const { params, body } = await buildSignature(employee, ticket, "Priya Raman");
+  const responses = [
+    await employee.send(ticketRoutes.signTicket, { params, body: { ...body, deviceTime } }),
+    await sendEdit(employee, otherTicket, { notes: "Late", deviceTime }),
+    await employee.send(ticketRoutes.createTicket, buildTicket(job.id))
+  ];
+  expect(responses).toMatchObject([{ body: { status: "signed" } }, { status: 404 }, { status: 404 }]);
 });

@@ -1,5 +1,6 @@
 import { hasAccess } from "@crewpost/core/api/access";
 import { ticketRoutes } from "@crewpost/core/tickets/routes";
+import { includePastJobs } from "../../shared/authorization/pastJobAssignments";
 import type { ServerFeature } from "../../shared/feature";
 import { bindRoute } from "../../shared/http/bindRoute";
 import { findTicket, getTicket, listTickets } from "./ticketQueries";
@@ -9,9 +10,9 @@ export const ticketsFeature: ServerFeature = {
   routes: [
     bindRoute(ticketRoutes.listTickets, listTickets),
     bindRoute(ticketRoutes.getTicket, (context) => getTicket(context, context.params.id)),
-    bindRoute(ticketRoutes.createTicket, createTicket),
+    bindRoute(ticketRoutes.createTicket, async (context) => createTicket(await includePastJobs(context))),
     bindRoute(ticketRoutes.editTicket, editTicket),
-    bindRoute(ticketRoutes.signTicket, signTicket)
+    bindRoute(ticketRoutes.signTicket, async (context) => signTicket(await includePastJobs(context)))
   ],
   fileReadRules: {
     // A removed photo keeps its owner, and is no longer served.

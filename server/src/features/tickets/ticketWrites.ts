@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { HttpError } from "@crewpost/core/api/errors";
+import { createNotFoundError, HttpError } from "@crewpost/core/api/errors";
 import { canApplyChanges, canCreateTicket } from "@crewpost/core/tickets/permissions";
 import { type ticketRoutes, ticketTopic } from "@crewpost/core/tickets/routes";
 import { maxItemCounts, type WorkTicket } from "@crewpost/core/tickets/schemas";
@@ -13,7 +13,8 @@ import {
 import { calculateTicketTotal } from "@crewpost/core/tickets/totals";
 import { clampToNow } from "@crewpost/core/time/clampToNow";
 import { sql } from "kysely";
-import { getJobInScope } from "../../shared/authorization/scope";
+import { includePastJobs } from "../../shared/authorization/pastJobAssignments";
+import { getJobInScope, isJobInScope } from "../../shared/authorization/scope";
 import { attachFiles } from "../../shared/files/fileOwners";
 import type { HandlerContext, MemberContext } from "../../shared/http/bindRoute";
 import { storeSignature } from "../../shared/signatures/signatureStorage";
@@ -92,7 +93,10 @@ export async function editTicket(
 ): Promise<WorkTicket> {
   const { db, member, params } = context;
   const { id: _editId, deviceTime, ...changes } = context.body;
-  const storedTicket = await lockTicket(context, params.id);
+  const storedTicket = await lockTicket(await includePastJobs(context), params.id);
+  // The response holds the whole ticket, so a job that has left the scope accepts only its author's edits.
+  if (!isJobInScope(member, storedTicket.jobId) && storedTicket.createdBy !== member.id)
+    throw createNotFoundError("ticket", params.id);
   if (!canApplyChanges(member, storedTicket, changes)) throw createMissingGrantError(context);
   requireAllowedStatus(storedTicket, getEditErrorCode(storedTicket));
 
