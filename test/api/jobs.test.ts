@@ -34,6 +34,16 @@ const createShift = (employeeId, date, jobId = job.id) =>
 const listNames = async (actor, route, query = {}) =>
   (await actor.call(route, { query })).items.map(({ name }) => name);
 
+test("a null radius or amount takes its default", async () => {
+  const fields = { geofenceMeters: null, budgetAmount: null, actualCost: null, billedAmount: null };
+  expect(await organisation.createJob(fields)).toMatchObject({
+    geofenceMeters: 150,
+    budgetAmount: "0.00",
+    actualCost: "0.00",
+    billedAmount: "0.00"
+  });
+});
+
 describe("contacts", () => {
   test("are normalised, and a staff-only one is withheld from the customer", async () => {
     const customer = await organisation.createMember("customer", {

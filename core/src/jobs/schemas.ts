@@ -37,6 +37,11 @@ const contactFieldsSchema = z
     error: "phone_or_email_required"
   });
 
+const optionalMoneySchema = moneySchema
+  .nullable()
+  .transform((amount) => amount ?? undefined)
+  .optional();
+
 export const jobFieldsSchema = z.object({
   customerAccountId: idSchema,
   name: nameSchema,
@@ -44,16 +49,19 @@ export const jobFieldsSchema = z.object({
   address: createTextSchema(500),
   lat: createNumberSchema(-90, 90),
   lng: createNumberSchema(-180, 180),
-  geofenceMeters: createNumberSchema(1, 50_000, 0).default(defaultGeofenceMeters),
+  geofenceMeters: createNumberSchema(1, 50_000, 0)
+    .nullable()
+    .transform((meters) => meters ?? defaultGeofenceMeters)
+    .default(defaultGeofenceMeters),
   /** Null selects the zone at the job's coordinates. */
   timezone: createOptionalSchema(timeZoneSchema),
   accessNotes: createOptionalSchema(createTextSchema(5000)),
   /** Omitted contacts are empty on a new job and unchanged on an existing one. */
   contacts: z.array(contactFieldsSchema).max(maxContactsPerJob).optional(),
   /** An omitted amount is 0 on a new job and unchanged on an existing one. */
-  budgetAmount: moneySchema.optional(),
-  actualCost: moneySchema.optional(),
-  billedAmount: moneySchema.optional()
+  budgetAmount: optionalMoneySchema,
+  actualCost: optionalMoneySchema,
+  billedAmount: optionalMoneySchema
 });
 export type JobFields = z.output<typeof jobFieldsSchema>;
 
