@@ -1,8 +1,9 @@
+import { accountRoutes } from "@crewpost/core/accounts/routes";
 import { ticketRoutes } from "@crewpost/core/tickets/routes";
 import { createWorkInputBuilder } from "@crewpost/dev/api/createWorkInputBuilder";
 import { expect } from "@playwright/test";
 import { addPhotos, drawOnSignaturePad } from "./fileActions";
-import { test as baseTest, fillFields, getButton, getField, getText, openTab } from "./fixtures";
+import { test as baseTest, fillFields, getButton, getField, getText, openTab, signIn } from "./fixtures";
 
 const test = baseTest.extend({
   job: async ({ organisation }, provide) => provide(await organisation.createJob()),
@@ -182,4 +183,19 @@ test("an edit that arrives after the signature is refused and stays readable", a
   await expect(getText(page, "This ticket is already signed, so it cannot be changed.")).toBeVisible();
   await expect(getText(page, /Ran out of wax/)).toBeVisible();
   await expectTickets(employee, [{ status: "signed", notes: "" }]);
+});
+
+test("typed text survives an expired session, also after Keep editing", async ({ employee, openApp }) => {
+  const { page } = await openApp({ actor: employee, path: "tickets" });
+  await getButton(page, "New ticket").click();
+  await fillFields(page, { Title: "Flooded pantry" });
+  await expect(getField(page, "Notes")).toHaveCSS("min-height", "112px");
+  await getButton(page, "Back").click();
+  await getButton(page, "Keep editing").click();
+  await employee.call(accountRoutes.signOut);
+
+  await signIn(page, employee.email);
+  await openTab(page, "Tickets");
+  await getButton(page, "New ticket").click();
+  await expect(getField(page, "Title")).toHaveValue("Flooded pantry");
 });

@@ -3,6 +3,7 @@ import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { useTranslate } from "../i18n/translation";
 import { colors } from "../theme/theme";
 import IconButton from "../ui/IconButton";
+import { maxTextScale } from "../ui/Text";
 import FieldFrame, { type FieldProps, getControlClass } from "./FieldFrame";
 
 const literalInput = { autoCapitalize: "none", autoCorrect: false } as const;
@@ -69,7 +70,9 @@ export default function TextField({
           onBlur={() => setIsFocused(false)}
           secureTextEntry={isPassword && !isRevealed}
           placeholderTextColor={colors.muted}
-          className={`${getControlClass(!!error, isFocused)} py-3 font-regular text-[16px] text-main web:outline-accent ${kind === "multiline" ? (isTall ? "min-h-52" : "min-h-28") : ""} ${isPassword ? "pr-14" : ""}`}
+          maxFontSizeMultiplier={maxTextScale}
+          style={kind === "multiline" && { minHeight: isTall ? 208 : 112 }}
+          className={`${getControlClass(!!error, isFocused)} py-3 font-regular text-[16px] text-main web:outline-accent ${kind === "multiline" ? "web:[field-sizing:content]" : ""} ${isPassword ? "pr-14" : ""}`}
         />
         {isPassword && (
           <View className="absolute right-1">

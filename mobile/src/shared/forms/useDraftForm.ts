@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import type { DefaultValues, FieldValues, UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 import { defineDraft, useDraft } from "../offline/useDraft";
+import { useServices } from "../services";
 import { type FormSubmission, useSchemaForm } from "./useSchemaForm";
 
 interface FormDraft<Input> {
@@ -33,6 +34,7 @@ export function useDraftForm<Input extends FieldValues, Output>({
   onSubmit
 }: DraftFormOptions<Input, Output>): UseFormReturn<Input, unknown, Output> & FormSubmission {
   const navigation = useNavigation();
+  const { session } = useServices();
   const { value, saveDraft, deleteDraft } = useDraft(formDraft, draftId, null);
   const [restoredDraft] = useState(value as FormDraft<Input> | null);
   const [initialValues] = useState(restoredDraft?.initialValues ?? defaultValues);
@@ -59,15 +61,18 @@ export function useDraftForm<Input extends FieldValues, Output>({
     [subscribe, saveDraft, deleteDraft, initialValues]
   );
 
-  // An expired session also unmounts the form, but without this event.
+  // A change of session also unmounts the form, possibly after an attempt to leave that the user cancelled.
   useEffect(() => {
-    let isLeaving = false;
-    const removeListener = navigation.addListener("beforeRemove", () => (isLeaving = true));
+    let sessionAtRemoval: unknown;
+    const removeListener = navigation.addListener(
+      "beforeRemove",
+      () => (sessionAtRemoval = session.store.getState())
+    );
     return () => {
       removeListener();
-      if (isLeaving) void deleteDraft();
+      if (sessionAtRemoval === session.store.getState()) void deleteDraft();
     };
-  }, [navigation, deleteDraft]);
+  }, [navigation, session, deleteDraft]);
 
   return { ...form, isDirty: form.isDirty || restoredDraft !== null };
 }

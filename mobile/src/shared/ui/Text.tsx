@@ -17,6 +17,18 @@ const variantClasses = {
   tab: "font-strong text-[11px] leading-[14px]"
 };
 
+/** The system's text size goes up to 3.6 times, at which the header and footer would leave no room for content. */
+export const maxTextScale = 2;
+/** For buttons, banners and the header, which do not scroll away. */
+export const maxFixedTextScale = 1.3;
+const maxScalesByVariant: Partial<Record<keyof typeof variantClasses, number>> = {
+  display: 1.3,
+  title: 1.3,
+  figure: 1.3,
+  subheading: 1.5,
+  heading: 1.7
+};
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof variantClasses;
   /** Defaults to "muted" for captions and "main" otherwise. */
@@ -34,6 +46,7 @@ export default function Text({
     <NativeText
       className={`${variantClasses[variant]} ${className}`}
       style={[{ color: colors[color] }, style]}
+      maxFontSizeMultiplier={maxScalesByVariant[variant] ?? maxTextScale}
       {...props}
     />
   );
