@@ -20,7 +20,13 @@ export const deviceLocationSource: LocationSource = {
   getPermission: () => Location.getForegroundPermissionsAsync().then(convertPermission),
   requestPermission: () => Location.requestForegroundPermissionsAsync().then(convertPermission),
   async getFix() {
-    const { coords, mocked, timestamp } = await Location.getCurrentPositionAsync(fixOptions);
+    const position = await Location.getCurrentPositionAsync(fixOptions).catch(async (error) => {
+      // Phones also reject where there is no satellite or network signal. Browsers cannot tell the two apart.
+      if (Platform.OS === "web" || !(await Location.hasServicesEnabledAsync())) throw error;
+      return null;
+    });
+    if (!position) return null;
+    const { coords, mocked, timestamp } = position;
     return {
       lat: coords.latitude,
       lng: coords.longitude,

@@ -4,7 +4,7 @@ import { waitForDelay } from "../utils/waitForDelay";
 
 export const locationTimeoutMs = 10_000;
 const maxFixAgeMs = 30_000;
-const staleFixRetryDelayMs = 500;
+const fixRetryDelayMs = 500;
 
 /** "blocked" is a denial that only the system settings can undo. */
 export type LocationPermission = "granted" | "requestable" | "blocked";
@@ -20,8 +20,8 @@ interface LocationFix {
 export interface LocationSource {
   getPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;
-  /** Rejects when location services are off. May never settle. */
-  getFix(): Promise<LocationFix>;
+  /** Null when the phone has no position yet. Rejects when location services are off. May never settle. */
+  getFix(): Promise<LocationFix | null>;
 }
 
 interface ReadOptions {
@@ -36,12 +36,15 @@ async function readFreshFix(
   deadlineMs: number
 ): Promise<LocationReading> {
   for (;;) {
-    const { timestampMs, ...reading } = await source.getFix();
+    const fix = await source.getFix();
     // A fix that arrives after the deadline may be from somewhere else.
     if (Date.now() > deadlineMs) return { locationError: "timeout" };
-    const ageMs = Date.now() - timestampMs;
-    if (Math.min(ageMs, Math.abs(ageMs + clockOffsetSeconds * 1000)) <= maxFixAgeMs) return reading;
-    await waitForDelay(staleFixRetryDelayMs);
+    if (fix) {
+      const { timestampMs, ...reading } = fix;
+      const ageMs = Date.now() - timestampMs;
+      if (Math.min(ageMs, Math.abs(ageMs + clockOffsetSeconds * 1000)) <= maxFixAgeMs) return reading;
+    }
+    await waitForDelay(fixRetryDelayMs);
   }
 }
 
