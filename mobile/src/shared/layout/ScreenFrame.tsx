@@ -8,7 +8,7 @@ import { MembershipContext } from "../session/useMembership";
 import { cardShadow, useIsWideLayout } from "../theme/theme";
 import IconButton from "../ui/IconButton";
 import Logo from "../ui/Logo";
-import Text from "../ui/Text";
+import Text, { maxFixedTextScale } from "../ui/Text";
 import { IsTabContext } from "./IsTabContext";
 
 export interface ScreenFrameProps extends PropsWithChildren {
@@ -40,10 +40,10 @@ export default function ScreenFrame({
   const insets = useSafeAreaInsets();
   const isTab = useContext(IsTabContext);
   const isAboveTabBar = !useIsWideLayout() && isTab;
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   // A customer's tabs have two header buttons, which on a small phone leave the title no room beside the logo.
   const showsLogo = useContext(MembershipContext)?.role !== "customer" || width >= 360;
-  const isTitleLong = title.length * 14 > width - (actions || isTab ? 210 : 120);
+  const isTitleLong = title.length * 14 * fontScale > width - (actions || isTab ? 210 : 120);
   // On web a covered screen would otherwise stay in the keyboard's tab order.
   const isHidden = !useIsFocused() && Platform.OS === "web";
   const columnClass = getColumnClass(isWide);
@@ -81,7 +81,7 @@ export default function ScreenFrame({
                 {title}
               </Text>
               {!!subtitle && (
-                <Text variant="caption" numberOfLines={1}>
+                <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={maxFixedTextScale}>
                   {subtitle}
                 </Text>
               )}
@@ -92,7 +92,11 @@ export default function ScreenFrame({
           <Slot name="banner" />
         </View>
         {children}
-        {!!footer && <View className={`gap-2 pb-3 pt-2 ${columnClass}`}>{footer}</View>}
+        {!!footer && (
+          <View className="border-t border-border/60">
+            <View className={`gap-2 pb-3 pt-2 ${columnClass}`}>{footer}</View>
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

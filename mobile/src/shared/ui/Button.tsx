@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable } from "react-native";
 import { type ColorName, colors } from "../theme/theme";
 import Icon, { type IconName } from "./Icon";
-import Text from "./Text";
+import Text, { maxFixedTextScale } from "./Text";
 
 const variants = {
   filled: { backgroundClass: "bg-accent", color: "card" },
@@ -15,7 +15,7 @@ const variants = {
 const sizes = {
   small: { sizeClass: "min-h-target gap-1.5 rounded-tile px-3", textVariant: "label", iconSize: 18 },
   regular: { sizeClass: "min-h-control gap-2 rounded-control px-4", textVariant: "button", iconSize: 20 },
-  large: { sizeClass: "min-h-[72px] gap-3 rounded-card px-4", textVariant: "figure", iconSize: 28 }
+  large: { sizeClass: "min-h-[64px] gap-3 rounded-card px-4", textVariant: "figure", iconSize: 28 }
 } as const;
 
 interface ButtonProps {
@@ -55,7 +55,12 @@ export default function Button({
       ) : (
         icon && <Icon name={icon} color={color} size={iconSize} />
       )}
-      <Text variant={textVariant} color={color} className="shrink text-center">
+      <Text
+        variant={textVariant}
+        color={color}
+        maxFontSizeMultiplier={maxFixedTextScale}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { type Tone, tones } from "../theme/theme";
 import Icon, { type IconName } from "./Icon";
-import Text from "./Text";
+import Text, { maxFixedTextScale, maxTextScale } from "./Text";
 
 const defaultIcons: Record<Tone, IconName> = {
   neutral: "info-outline",
@@ -38,6 +38,7 @@ export default function Notice({
       <Text
         variant={isCompact ? "badge" : "label"}
         color={foreground}
+        maxFontSizeMultiplier={children ? maxFixedTextScale : maxTextScale}
         className={`flex-1 ${isCompact ? "py-1.5" : "py-2.5"}`}
       >
         {text}

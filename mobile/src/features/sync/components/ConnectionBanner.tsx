@@ -2,6 +2,7 @@ import { useRoute } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { useAction } from "../../../shared/api/useApiWrite";
+import { useIsKeyboardVisible } from "../../../shared/device/useIsKeyboardVisible";
 import { useTranslate } from "../../../shared/i18n/translation";
 import { useOwnWrites } from "../../../shared/offline/useQueue";
 import { useAppNavigation } from "../../../shared/registry/navigation";
@@ -21,6 +22,8 @@ export default function ConnectionBanner(): ReactNode {
   const refusedCount = useRefusedCount();
   const waitingCount = useOwnWrites().length - refusedCount;
   const connectionText = t(hasNetwork ? "sync.unreachable" : "sync.offline");
+  // On a small phone the header, this banner and the footer would leave less than one field above the keyboard.
+  if (useIsKeyboardVisible()) return null;
 
   return (
     <>
