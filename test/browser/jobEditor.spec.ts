@@ -104,3 +104,18 @@ test("an admin archives a job after a preview of its shifts, and restores it", a
   await getButton(page, "Restore").click();
   await expectSavedJob(organisation, { archivedAt: null });
 });
+
+test("the sidebar selects no tab for a screen that was opened by its URL", async ({
+  organisation,
+  openApp
+}) => {
+  const { page } = await openApp({
+    actor: organisation.admin,
+    path: "admin/jobs",
+    viewport: { width: 1280, height: 800 }
+  });
+  await expect(getButton(page, "Add job")).toBeVisible();
+  await expect(page.getByRole("tab", { selected: true })).toHaveCount(0);
+  await getButton(page, "Back").click();
+  await expect(page.getByRole("tab", { selected: true })).toHaveText(/Today$/);
+});

@@ -25,7 +25,9 @@ export default function SidebarLayout({ state, children }: SidebarLayoutProps): 
   const { organisation } = useMembership();
   const tabs = useVisibleTabs();
   const insets = useSafeAreaInsets();
-  const selectedKey = (state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0])) ?? tabs[0]?.key;
+  // A screen that was opened by its URL lies above the first tab without belonging to it.
+  const defaultKey = state.index === 0 ? tabs[0]?.key : undefined;
+  const selectedKey = (state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0])) ?? defaultKey;
   return (
     <View className="flex-1 flex-row bg-page">
       {useIsWideLayout() && (
