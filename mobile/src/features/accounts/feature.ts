@@ -1,14 +1,12 @@
 import { allowCustomers, allowMembers, allowStaff } from "@crewpost/core/api/access";
+import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineSection } from "../../shared/registry/sections";
 import AccountButton from "./components/AccountButton";
 import LanguageSync from "./components/LanguageSync";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
-import ContactDetailsScreen from "./screens/ContactDetailsScreen";
-import EmailChangeScreen from "./screens/EmailChangeScreen";
 import MeScreen from "./screens/MeScreen";
-import PasswordChangeScreen from "./screens/PasswordChangeScreen";
 
 declare module "../../shared/i18n/translation" {
   interface Catalogues {
@@ -35,14 +33,19 @@ export const accountsFeature: AppFeature = {
       name: "ContactDetails",
       path: "account/contact",
       access: allowMembers(),
-      component: ContactDetailsScreen
+      component: lazy(() => import("./screens/ContactDetailsScreen"))
     },
-    { name: "EmailChange", path: "account/email", access: allowMembers(), component: EmailChangeScreen },
+    {
+      name: "EmailChange",
+      path: "account/email",
+      access: allowMembers(),
+      component: lazy(() => import("./screens/EmailChangeScreen"))
+    },
     {
       name: "PasswordChange",
       path: "account/password",
       access: allowMembers(),
-      component: PasswordChangeScreen
+      component: lazy(() => import("./screens/PasswordChangeScreen"))
     }
   ],
   sections: [defineSection("tabHeader", { order: 90, access: allowCustomers(), component: AccountButton })],

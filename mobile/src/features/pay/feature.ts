@@ -7,8 +7,6 @@ import { defineSection } from "../../shared/registry/sections";
 import OwnPayCard from "./components/OwnPayCard";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
-import PayDocumentListScreen from "./screens/PayDocumentListScreen";
-import PayDocumentScreen from "./screens/PayDocumentScreen";
 
 declare module "../../shared/i18n/translation" {
   interface Catalogues {
@@ -32,8 +30,18 @@ const { access } = payRoutes.listPayDocuments;
 export const payFeature: AppFeature = {
   translations: { pay: { en, es } },
   screens: [
-    { name: "PayDocumentList", path: "pay", access, component: PayDocumentListScreen },
-    { name: "PayDocument", path: "pay/:payDocumentId", access, component: PayDocumentScreen },
+    {
+      name: "PayDocumentList",
+      path: "pay",
+      access,
+      component: lazy(() => import("./screens/PayDocumentListScreen"))
+    },
+    {
+      name: "PayDocument",
+      path: "pay/:payDocumentId",
+      access,
+      component: lazy(() => import("./screens/PayDocumentScreen"))
+    },
     {
       name: "PayUploadList",
       path: "admin/pay",

@@ -18,7 +18,7 @@ export interface ScreenDefinition {
   /** The URL below `/app/`. Parameters that it does not name go in the query string. */
   path: string;
   access: AccessRule;
-  /** Wrap office screens in `lazy`, so that the web build loads them on demand. */
+  /** Wrap a screen that needs a connection in `lazy`, so that the web build loads it on demand. */
   component: ComponentType;
 }
 
