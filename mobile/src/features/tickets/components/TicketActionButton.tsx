@@ -38,6 +38,7 @@ export default function TicketActionButton({ ticket, action }: TicketActionButto
       title: t("tickets.confirmComplete.title"),
       message: t("tickets.confirmComplete.message", { count: total - done }),
       confirmLabel: label,
+      cancelLabel: t("tickets.confirmComplete.keepOpen"),
       isDestructive: false
     });
   }

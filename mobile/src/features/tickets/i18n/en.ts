@@ -49,6 +49,7 @@ export const en = {
   actions: { start: "Start work", complete: "Mark completed", reopen: "Reopen", cancel: "Cancel ticket" },
   confirmComplete: {
     title: "Complete this ticket?",
+    keepOpen: "Not yet",
     message_one: "{{count}} task is not checked off.",
     message_other: "{{count}} tasks are not checked off."
   },

@@ -51,6 +51,7 @@ export const es: typeof en = {
   actions: { start: "Empezar", complete: "Completar", reopen: "Reabrir", cancel: "Cancelar orden" },
   confirmComplete: {
     title: "¿Completar esta orden?",
+    keepOpen: "Todavía no",
     message_one: "Falta marcar {{count}} tarea.",
     message_other: "Falta marcar {{count}} tareas."
   },
