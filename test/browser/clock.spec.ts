@@ -292,3 +292,36 @@ test("a punch is sent without waiting for its fix when the phone is locked", asy
   });
   await expectPunches(employee, [{ type: "in", locationError: "timeout" }]);
 });
+
+test("a job chosen on Today while traveling is the one clocked in at from the shift detail", async ({
+  organisation,
+  job,
+  openApp
+}) => {
+  const nearJob = await organisation.createJob({ name: "Near Plaza", lat: 41.89 });
+  const farJob = await organisation.createJob({ name: "Far Clinic", lat: 41.95 });
+  const employee = await organisation.createMember("employee", { jobIds: [job.id, nearJob.id, farJob.id] });
+  const { page } = await openApp({ actor: employee });
+  await expect(getText(page, "On site")).toBeVisible();
+  await getButton(page, "Clock In").click();
+  await getButton(page, "Back").click();
+  await getButton(page, "Go to another job").click();
+  await getButton(page, "Change job").click();
+  await page.getByRole("radio", { name: "Far Clinic" }).click();
+
+  await getButton(page, /^Your shift/).click();
+  await getButton(page, "Back to work").click();
+  await expectPunches(employee, [{ jobId: job.id }, { jobId: job.id }, { jobId: farJob.id }]);
+});
+
+test("a clock-out is confirmed in view on a small phone that was scrolled down", async ({
+  employee,
+  openApp
+}) => {
+  const { page } = await openApp({ actor: employee, viewport: { width: 320, height: 568 } });
+  await getButton(page, "Clock In").click();
+  await getButton(page, "Back").click();
+  await getButton(page, /^My hours/).scrollIntoViewIfNeeded();
+  await getButton(page, "Clock Out").click();
+  await expect(getButton(page, /^You clocked out at .*Sent/)).toBeInViewport({ ratio: 1 });
+});

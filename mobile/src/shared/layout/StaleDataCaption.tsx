@@ -13,7 +13,9 @@ interface StaleDataCaptionProps {
 }
 
 /** The age of cached data that could not be refreshed. It offers Retry unless the connection banner does. */
-export default function StaleDataCaption({ query: { data, error, dataUpdatedAt, refetch } }: StaleDataCaptionProps): ReactNode {
+export default function StaleDataCaption({
+  query: { data, error, dataUpdatedAt, refetch }
+}: StaleDataCaptionProps): ReactNode {
   const t = useTranslate();
   const timeZone = useContext(MembershipContext)?.organisation.timezone;
   if (data === undefined || !error || dataUpdatedAt === 0 || !timeZone) return null;
@@ -22,7 +24,9 @@ export default function StaleDataCaption({ query: { data, error, dataUpdatedAt, 
       <Text variant="caption" className="shrink text-center">
         {t("common.lastUpdated", { time: formatInstant(new Date(dataUpdatedAt).toISOString(), timeZone) })}
       </Text>
-      {!isApiUnreachable(error) && <Button variant="plain" size="small" label={t("common.retry")} onPress={refetch} />}
+      {!isApiUnreachable(error) && (
+        <Button variant="plain" size="small" label={t("common.retry")} onPress={refetch} />
+      )}
     </View>
   );
 }

@@ -7,21 +7,26 @@ import { useServices } from "../../../shared/services";
 import Button from "../../../shared/ui/Button";
 import { confirmAction } from "../../../shared/ui/confirmAction";
 
-export default function SignOutButton(): ReactNode {
+interface SignOutButtonProps {
+  isClockedIn?: boolean;
+}
+
+export default function SignOutButton({ isClockedIn }: SignOutButtonProps): ReactNode {
   const t = useTranslate();
   const { session, apiClient } = useServices();
   const unsentCount = useOwnWrites().length;
   const signOut = useAction(async () => {
-    const message =
-      unsentCount > 0 ? t("accounts.signOut.unsent", { count: unsentCount }) : t("accounts.signOut.message");
-    if (
-      !(await confirmAction({
-        title: t("accounts.signOut.title"),
-        message,
-        confirmLabel: t("accounts.signOut.action")
-      }))
-    )
-      return;
+    const sentences = [
+      isClockedIn && t("accounts.signOut.clockedIn"),
+      unsentCount > 0 && t("accounts.signOut.unsent", { count: unsentCount }),
+      t("accounts.signOut.message")
+    ];
+    const isConfirmed = await confirmAction({
+      title: t("accounts.signOut.title"),
+      message: sentences.filter(Boolean).join("\n\n"),
+      confirmLabel: t("accounts.signOut.action")
+    });
+    if (!isConfirmed) return;
     // Offline, the phone only forgets the token, which then expires unused.
     apiClient.request(accountRoutes.signOut, {}).catch(() => undefined);
     await session.endSession(null);

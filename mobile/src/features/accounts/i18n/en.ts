@@ -70,6 +70,7 @@ export const en = {
     action: "Sign out",
     title: "Sign out?",
     message: "You will need a connection to sign in again.",
+    clockedIn: "You are still clocked in. Signing out does not clock you out.",
     unsent_one:
       "{{count}} item has not been sent. It stays on this phone and is sent when you sign in here again.",
     unsent_other:

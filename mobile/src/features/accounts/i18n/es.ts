@@ -80,6 +80,7 @@ export const es: typeof en = {
     action: "Cerrar sesión",
     title: "¿Cerrar sesión?",
     message: "Necesitarás conexión para volver a entrar.",
+    clockedIn: "Tienes la entrada marcada. Cerrar sesión no marca tu salida.",
     unsent_one:
       "Hay {{count}} registro sin enviar. Se queda en este teléfono y se enviará cuando vuelvas a entrar aquí.",
     unsent_other:

@@ -11,6 +11,7 @@ import { useServices } from "../../../shared/services";
 import { useMembership } from "../../../shared/session/useMembership";
 import Card from "../../../shared/ui/Card";
 import ListRow from "../../../shared/ui/ListRow";
+import { useClockedInJobId } from "../../clock/api/useClockedInJobId";
 import LanguagePicker from "../components/LanguagePicker";
 import SignOutButton from "../components/SignOutButton";
 
@@ -20,6 +21,7 @@ export default function MeScreen(): ReactNode {
   const { session } = useServices();
   const { name, role, employeeNumber, organisation } = useMembership();
   const { data: user } = useApiQuery(accountRoutes.getUser, {});
+  const isClockedIn = useClockedInJobId() !== undefined;
   const membershipCount = useApiQuery(membershipRoutes.listOwnMemberships, {}).data?.items.length ?? 0;
   return (
     <Screen
@@ -70,7 +72,7 @@ export default function MeScreen(): ReactNode {
         <LanguagePicker />
       </Card>
       <Slot name="privacy" />
-      <SignOutButton />
+      <SignOutButton isClockedIn={isClockedIn} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { getMissingOutDeadline } from "@crewpost/core/clock/clockState";
 import type { OutReason } from "@crewpost/core/clock/schemas";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
@@ -11,30 +10,34 @@ import Button from "../../../shared/ui/Button";
 import Notice from "../../../shared/ui/Notice";
 import { useRecordPunch } from "../api/useRecordPunch";
 import type { TimeClock } from "../api/useTimeClock";
-import ForgottenClockOutCard from "./ForgottenClockOutCard";
 
 /** Clock Out appears where Clock In was, on the next screen too, so a double tap would undo the punch. */
 const cooldownMs = 1000;
 const useIsCoolingDown = create<boolean>(() => false);
 
-/** The open entry for which the employee has answered "I'm still working". */
-const useConfirmedEntryId = create<string | null>(() => null);
+function scheduleCooldownEnd(): void {
+  setTimeout(() => useIsCoolingDown.setState(false), cooldownMs);
+}
+
+const gapActions = [
+  { outReason: "break", icon: "coffee", labelKey: "clock.actions.takeBreak" },
+  { outReason: "travel", icon: "directions-car", labelKey: "clock.actions.travel" }
+] as const;
 
 interface ClockActionsProps {
   timeClock: TimeClock;
 }
 
 export default function ClockActions({
-  timeClock: { state, job, status, now }
+  timeClock: { state, job, isClockOutOverdue, confirmStillWorking }
 }: ClockActionsProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const isDisabled = useIsCoolingDown();
-  const confirmedEntryId = useConfirmedEntryId();
   const { mutate: recordPunch, error } = useMutation({
     mutationFn: useRecordPunch(),
     onSuccess: (_result, { outReason }) => !outReason && navigation.navigate("CurrentShift"),
-    onSettled: () => void setTimeout(() => useIsCoolingDown.setState(false), cooldownMs)
+    onSettled: scheduleCooldownEnd
   });
 
   function submitPunch(outReason?: OutReason): void {
@@ -43,45 +46,47 @@ export default function ClockActions({
     recordPunch({ job, lastPunch: state.lastPunch, outReason });
   }
 
-  if (!job) return null;
-  const { kind, lastPunch } = state;
-  if (
-    kind === "working" &&
-    lastPunch.id !== confirmedEntryId &&
-    now >= getMissingOutDeadline(lastPunch, status.shifts)
-  ) {
+  if (isClockOutOverdue) {
+    // The punch buttons replace these, so a double tap would start a break.
+    const continueWorking = (): void => {
+      useIsCoolingDown.setState(true);
+      scheduleCooldownEnd();
+      confirmStillWorking();
+    };
     return (
-      <ForgottenClockOutCard
-        inPunch={lastPunch}
-        job={job}
-        onStillWorking={() => useConfirmedEntryId.setState(lastPunch.id)}
-      />
+      <>
+        <Button
+          variant="soft"
+          size="small"
+          label={t("clock.forgotten.stillWorking")}
+          onPress={continueWorking}
+        />
+        <Button
+          icon="edit-calendar"
+          label={t("clock.forgotten.enterTime")}
+          onPress={() => navigation.navigate("ReportClockOut")}
+        />
+      </>
     );
   }
   return (
     <>
       {error && <Notice tone="danger" text={describeError(error)} />}
-      {kind === "working" ? (
+      {state.kind === "working" ? (
         <>
           <View className="flex-row gap-2">
-            <Button
-              className="flex-1"
-              variant="soft"
-              size="small"
-              icon="coffee"
-              label={t("clock.actions.takeBreak")}
-              isDisabled={isDisabled}
-              onPress={() => submitPunch("break")}
-            />
-            <Button
-              className="flex-1"
-              variant="soft"
-              size="small"
-              icon="directions-car"
-              label={t("clock.actions.travel")}
-              isDisabled={isDisabled}
-              onPress={() => submitPunch("travel")}
-            />
+            {gapActions.map(({ outReason, icon, labelKey }) => (
+              <Button
+                key={outReason}
+                className="flex-1"
+                variant="soft"
+                size="small"
+                icon={icon}
+                label={t(labelKey)}
+                isDisabled={isDisabled}
+                onPress={() => submitPunch(outReason)}
+              />
+            ))}
           </View>
           <Button
             size="large"
@@ -96,7 +101,7 @@ export default function ClockActions({
         <Button
           size="large"
           icon="login"
-          label={t(kind === "clocked_out" ? "clock.actions.clockIn" : "clock.actions.resume")}
+          label={t(state.kind === "clocked_out" ? "clock.actions.clockIn" : "clock.actions.resume")}
           isDisabled={isDisabled}
           onPress={submitPunch}
         />

@@ -1,13 +1,12 @@
 import { listLatestWorkPeriod } from "@crewpost/core/clock/clockState";
 import { listEntryPunches } from "@crewpost/core/clock/timeEntries";
-import { getElapsedMs } from "@crewpost/core/time/durations";
 import type { ReactNode } from "react";
-import { formatHours } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import { useAppNavigation } from "../../../shared/registry/navigation";
 import Button from "../../../shared/ui/Button";
 import Card from "../../../shared/ui/Card";
 import type { TimeClock } from "../api/useTimeClock";
+import { describeWorkedTime } from "../i18n/describeWorkPeriod";
 import PunchRow from "./PunchRow";
 
 interface WorkPeriodCardProps {
@@ -15,11 +14,10 @@ interface WorkPeriodCardProps {
 }
 
 /** The punches of the current or latest working day, followed by any that were refused during it. */
-export default function WorkPeriodCard({
-  timeClock: { status, state, now }
-}: WorkPeriodCardProps): ReactNode {
+export default function WorkPeriodCard({ timeClock }: WorkPeriodCardProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
+  const { status, state } = timeClock;
   const entries = listLatestWorkPeriod(status.punches);
   const periodStart = entries[0]?.inPunch.at ?? "";
   const refusedPunches = status.punches.filter(
@@ -29,17 +27,16 @@ export default function WorkPeriodCard({
   const punches = [...listEntryPunches(entries), ...refusedPunches];
   if (punches.length === 0) return null;
 
-  const workedMs = entries.reduce(
-    (sum, { inPunch, outPunch }) => sum + Math.max(0, getElapsedMs(inPunch.at, outPunch?.at ?? now)),
-    0
-  );
+  const hasSeveralJobs = new Set(punches.map(({ jobId }) => jobId)).size > 1;
   return (
-    <Card
-      title={t("clock.shift.punches")}
-      subtitle={t("clock.shift.worked", { duration: formatHours(workedMs / 1000) })}
-    >
+    <Card title={t("clock.shift.punches")} subtitle={describeWorkedTime(timeClock, t)}>
       {punches.map((punch) => (
-        <PunchRow key={punch.id} punch={punch} jobs={status.jobs} />
+        <PunchRow
+          key={punch.id}
+          punch={punch}
+          job={status.jobs.find(({ id }) => id === punch.jobId)}
+          showsJobName={hasSeveralJobs}
+        />
       ))}
       {state.kind === "working" && (
         <Button

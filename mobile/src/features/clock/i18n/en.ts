@@ -8,7 +8,11 @@ export const en = {
   },
   states: { clocked_out: "Not clocked in", working: "Clocked in", break: "On a break", travel: "Traveling" },
   since: "Since {{time}}",
+  clockedOutAt: "You clocked out at {{time}}",
+  stoppedAt: "Your time stopped at {{time}}",
+  sent: "Sent",
   changeJob: "Change job",
+  chooseJob: "Choose the job",
   noJobs: "No job to clock in at",
   noJobsHint: "Jobs appear here once you are assigned to one or given a shift.",
   nextShift: {
@@ -27,12 +31,13 @@ export const en = {
   },
   punches: { in: "Clock-in", end_of_shift: "Clock-out", break: "Break", travel: "Left for another job" },
   presence: {
+    now: "Where you are now",
     checking: "Checking location…",
     on_site: "On site",
     off_site: "Off site, {{distance}} away",
     unverified: "Location not verified",
     distance: "{{distance}} from the job's pin.",
-    stillCounts: "Your punch still counts. Your supervisor will review it."
+    stillCounts: "You can still punch. Your supervisor will review it."
   },
   locationReasons: {
     permission_denied: "Location is not allowed for Crewpost.",
@@ -61,6 +66,8 @@ export const en = {
   },
   clockSkew:
     "This phone's clock is off by {{duration}}. Crewpost corrects your punches, but set the phone to automatic time.",
+  clockBehind:
+    "This phone's clock is earlier than your last punch. Check its date and time before you punch.",
   forgotten: {
     question: "When did you leave?",
     message: "You have been clocked in at {{job}} since {{time}}.",

@@ -15,7 +15,11 @@ export const es: typeof en = {
     travel: "En traslado"
   },
   since: "Desde {{time}}",
-  changeJob: "Otro sitio",
+  clockedOutAt: "Marcaste salida: {{time}}",
+  stoppedAt: "Tu tiempo se detuvo: {{time}}",
+  sent: "Enviada",
+  changeJob: "Cambiar sitio",
+  chooseJob: "Elige el sitio",
   noJobs: "No tienes un sitio donde marcar",
   noJobsHint: "Los sitios aparecen aquí cuando te asignan uno o te dan un turno.",
   nextShift: {
@@ -34,12 +38,13 @@ export const es: typeof en = {
   },
   punches: { in: "Entrada", end_of_shift: "Salida", break: "Descanso", travel: "Salida a otro sitio" },
   presence: {
+    now: "Dónde estás ahora",
     checking: "Buscando ubicación…",
     on_site: "En el sitio",
     off_site: "Fuera del sitio, a {{distance}}",
     unverified: "Ubicación sin verificar",
     distance: "A {{distance}} del marcador.",
-    stillCounts: "Tu marcación cuenta igual. Tu supervisor la revisará."
+    stillCounts: "Puedes marcar de todos modos. Tu supervisor lo revisará."
   },
   locationReasons: {
     permission_denied: "Crewpost no tiene permiso de ubicación.",
@@ -68,6 +73,8 @@ export const es: typeof en = {
   },
   clockSkew:
     "El reloj de este teléfono tiene un error de {{duration}}. Crewpost corrige tus marcaciones, pero activa la hora automática.",
+  clockBehind:
+    "La hora de este teléfono es anterior a tu última marcación. Revisa su fecha y hora antes de marcar.",
   forgotten: {
     question: "¿A qué hora saliste?",
     message: "Tienes la entrada marcada en {{job}} desde el {{time}}.",

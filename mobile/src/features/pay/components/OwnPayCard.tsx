@@ -18,7 +18,9 @@ import { payDocumentIcons } from "./payDocumentIcons";
 export default function OwnPayCard(): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const { data, error, refetch } = useApiQuery(payRoutes.getBalance, { params: { employeeId: useMembership().id } });
+  const { data, error, refetch } = useApiQuery(payRoutes.getBalance, {
+    params: { employeeId: useMembership().id }
+  });
   const balance = data?.balance;
   return (
     <Card

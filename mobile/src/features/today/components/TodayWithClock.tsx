@@ -1,48 +1,38 @@
-import { getElapsedMs, hourMs } from "@crewpost/core/time/durations";
 import type { ReactNode } from "react";
 import QueryView from "../../../shared/layout/QueryView";
+import StaleDataCaption from "../../../shared/layout/StaleDataCaption";
 import { useAppNavigation } from "../../../shared/registry/navigation";
-import Card from "../../../shared/ui/Card";
+import Slot from "../../../shared/registry/Slot";
 import { useTimeClock } from "../../clock/api/useTimeClock";
 import ClockActions from "../../clock/components/ClockActions";
 import ClockCard from "../../clock/components/ClockCard";
+import ClockOutReceipt from "../../clock/components/ClockOutReceipt";
 import ClockSkewNotice from "../../clock/components/ClockSkewNotice";
+import CurrentShiftLink from "../../clock/components/CurrentShiftLink";
 import NextShiftCard from "../../clock/components/NextShiftCard";
-import PunchRow from "../../clock/components/PunchRow";
 import TodayLayout from "./TodayLayout";
-
-/** How long a clock-out stays on Today as the employee's receipt. */
-const receiptDurationMs = 8 * hourMs;
 
 export default function TodayWithClock(): ReactNode {
   const navigation = useAppNavigation();
   const query = useTimeClock();
   return (
-    <TodayLayout footer={query.data?.job && <ClockActions timeClock={query.data} />}>
-      <ClockSkewNotice />
-      <QueryView query={query}>
-        {(timeClock) => {
-          const { kind, lastPunch } = timeClock.state;
-          const showsLastPunch =
-            lastPunch &&
-            (kind !== "clocked_out" || getElapsedMs(lastPunch.at, timeClock.now) < receiptDurationMs);
-          return (
-            <>
-              <ClockCard timeClock={timeClock} />
-              {showsLastPunch && (
-                <Card>
-                  <PunchRow
-                    punch={lastPunch}
-                    jobs={timeClock.status.jobs}
-                    onPress={() => navigation.navigate("CurrentShift")}
-                  />
-                </Card>
-              )}
-              <NextShiftCard timeClock={timeClock} />
-            </>
-          );
-        }}
+    <TodayLayout
+      scrollResetKey={query.data?.state.lastPunch?.id}
+      footer={query.data?.job && <ClockActions timeClock={query.data} />}
+    >
+      <QueryView query={query} hidesDataAge>
+        {(timeClock) => (
+          <>
+            <ClockSkewNotice timeClock={timeClock} />
+            <ClockOutReceipt timeClock={timeClock} onPress={() => navigation.navigate("CurrentShift")} />
+            <ClockCard timeClock={timeClock} />
+            <CurrentShiftLink timeClock={timeClock} />
+            <NextShiftCard timeClock={timeClock} />
+          </>
+        )}
       </QueryView>
+      <Slot name="today" />
+      <StaleDataCaption query={query} />
     </TodayLayout>
   );
 }
