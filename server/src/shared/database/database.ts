@@ -35,8 +35,10 @@ export function createDatabase(connectionString: string, logger: Logger): Databa
     max: maxConnectionCount,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
-    // Compiling a query takes about 100 ms, which is longer than any request's query runs.
-    options: "-c jit=off",
+    // With the system's default of 2 hours, a LISTEN connection would not notice a failover.
+    keepAliveInitialDelayMillis: 30_000,
+    // Compiling a query takes about 100 ms, longer than running any. PgBouncer refuses this as a start-up option.
+    onConnect: (client) => client.query("set jit = off"),
     types: createTypeParsers()
   });
   // An "error" event without a listener ends the process. The query in flight rejects separately.
