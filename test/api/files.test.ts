@@ -6,7 +6,6 @@ import { drawPhoto } from "@crewpost/dev/files/drawPhoto";
 import { uploadFile, uploadPhoto } from "@crewpost/dev/files/uploadFiles";
 import { deleteOwnerlessFilesTask } from "@crewpost/server/features/files/tasks";
 import { hashSha256 } from "@crewpost/server/shared/authorization/secrets";
-import { sql } from "kysely";
 import sharp from "sharp";
 import { beforeAll, expect, test } from "vitest";
 import { drawSidewaysPhoto, inspectImage } from "../support/images";
@@ -139,9 +138,12 @@ test("a member's uploads without a record are limited to 500 MB, also when sent 
   const sendPdf = (id = randomUUID()) => uploader.send(fileRoutes.uploadFile, { params: { id }, body });
   const { id } = (await sendPdf()).body;
   // Each file counts 20 kB more than its size, so these count 497 MB and leave room for two more PDFs.
-  await sql`insert into files (id, org_id, uploaded_by, uploaded_at, upload_hash, content_type, content)
+  await server.dependencies.database.pool.query(
+    `insert into files (id, org_id, uploaded_by, uploaded_at, upload_hash, content_type, content)
     select gen_random_uuid(), org_id, uploaded_by, uploaded_at, '', content_type, ''
-    from files, generate_series(1, 24850) where id = ${id}`.execute(server.db);
+    from files, generate_series(1, 24850) where id = $1`,
+    [id]
+  );
 
   const results = await Promise.all([sendPdf(), sendPdf(), sendPdf(), sendPdf(), sendPdf()]);
   expect(results.map(({ status }) => status).sort()).toEqual([201, 201, 413, 413, 413]);

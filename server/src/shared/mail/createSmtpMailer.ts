@@ -16,14 +16,15 @@ export interface Mailer {
 const smtpTimeoutMs = 10_000;
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  // A relay on loopback may lack STARTTLS, or offer it with a certificate that cannot be verified.
+  const isLocalRelay = isLoopbackUrl(smtpUrl) && smtpUrl.startsWith("smtp:");
   const transport = nodemailer.createTransport({
     url: smtpUrl,
     pool: true,
     // The worker retries, with backoff.
     maxRequeues: 0,
-    requireTLS: !isLoopbackUrl(smtpUrl),
-    // A relay on loopback usually offers STARTTLS with a certificate that cannot be verified.
-    ignoreTLS: isLoopbackUrl(smtpUrl),
+    requireTLS: !isLocalRelay,
+    tls: { rejectUnauthorized: !isLocalRelay },
     connectionTimeout: smtpTimeoutMs,
     greetingTimeout: smtpTimeoutMs,
     socketTimeout: smtpTimeoutMs
