@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { inspectionRoutes } from "@crewpost/core/inspections/routes";
+import { jobRoutes } from "@crewpost/core/jobs/routes";
 import {
   buildInspectionBody,
   createTemplate,
@@ -72,6 +73,12 @@ describe("submitting", () => {
     const submitAt = async (deviceTime) => (await site.submitScores([5], { deviceTime })).submittedAt;
     expect(await submitAt("2027-01-02T15:00:00Z")).toBe("2027-01-02T15:00:00.000Z");
     expect(await submitAt("2027-03-01T15:00:00Z")).toBe("2027-01-13T01:30:00.000Z");
+  });
+
+  test("a queued inspection's deficiency is found at that time, and due two days after its receipt", async () => {
+    expect(await site.createDeficiencies([1], { deviceTime: "2027-01-02T15:00:00Z" })).toMatchObject([
+      { dueDate: "2027-01-14", history: [{ kind: "created", at: "2027-01-02T15:00:00.000Z" }] }
+    ]);
   });
 
   test("staff see whether the inspector was on site, and a customer gets nothing of their position", async () => {
@@ -216,8 +223,8 @@ describe("results", () => {
 });
 
 describe("the report", () => {
-  async function readReportText({ id }, language) {
-    const { body } = await site.customer.send(inspectionRoutes.getReport, {
+  async function readReportText({ id }, language, actor = site.customer) {
+    const { body } = await actor.send(inspectionRoutes.getReport, {
       params: { id },
       query: { language }
     });
@@ -282,6 +289,14 @@ describe("the report", () => {
     const comment = "Bien 👍🏽🧹 地板很干净 きれいです 깨끗합니다";
     const text = await readReportText(await site.submitScores([{ score: 5, comment }]), "en");
     expect(text.replaceAll(" ", "")).toContain("Bien👍🏽🧹地板很干净きれいです깨끗합니다");
+  });
+
+  test("names the customer of its time after the job has passed to another", async () => {
+    const { admin, job } = site;
+    const inspection = await site.submitScores([5]);
+    const { id: customerAccountId } = await site.createCustomerAccount("Next Owner");
+    await admin.call(jobRoutes.updateJob, { params: { id: job.id }, body: { ...job, customerAccountId } });
+    expect(await readReportText(inspection, "en", admin)).toContain("Test Customer");
   });
 
   test("loses no word of comments that run across pages", async () => {

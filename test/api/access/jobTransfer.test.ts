@@ -2,6 +2,7 @@ import { deficiencyRoutes } from "@crewpost/core/deficiencies/routes";
 import { fileRoutes } from "@crewpost/core/files/routes";
 import { inspectionRoutes } from "@crewpost/core/inspections/routes";
 import { jobRoutes } from "@crewpost/core/jobs/routes";
+import { requestRoutes } from "@crewpost/core/requests/routes";
 import { ticketRoutes } from "@crewpost/core/tickets/routes";
 import { createWorkInputBuilder } from "@crewpost/dev/api/createWorkInputBuilder";
 import { prepareSignature } from "@crewpost/dev/api/inspectionActions";
@@ -13,7 +14,7 @@ import { registerTestServer } from "../../support/registerTestServer";
 import { setUpInspectionSite } from "../../support/setUpInspectionSite";
 
 const server = registerTestServer({ now: "2027-01-12T18:00:00.000Z" });
-const { buildTicket, buildEdit } = createWorkInputBuilder(server);
+const { buildTicket, buildEdit, buildRequest, buildStatusChange } = createWorkInputBuilder(server);
 
 let site, nextCustomer, transferJob;
 beforeEach(async () => {
@@ -68,6 +69,19 @@ describe("a job's next customer", () => {
     expect(await getStatus(inspectionRoutes.getReport, earlierDeficiency.inspectionId)).toBe(404);
     expect(await getStatus(deficiencyRoutes.getDeficiency, earlierDeficiency.id)).toBe(404);
     expect(await getStatus(fileRoutes.getFile, earlierDeficiency.beforePhotoId)).toBe(404);
+  });
+
+  test("is notified only of their own company's requests", async () => {
+    const submitRequest = (actor) => actor.call(requestRoutes.createRequest, buildRequest(site.job.id));
+    const earlierRequest = await submitRequest(site.customer);
+    await transferJob();
+    const laterRequest = await submitRequest(nextCustomer);
+    for (const { id } of [earlierRequest, laterRequest])
+      await site.supervisor.call(requestRoutes.changeRequestStatus, buildStatusChange(id, "completed"));
+
+    await waitForTasks(server.dependencies.database);
+    const pushes = server.pushGateway.sends.filter(({ userIds }) => userIds.includes(nextCustomer.userId));
+    expect(pushes.map(({ data }) => data.params.requestId)).toEqual([laterRequest.id]);
   });
 
   test("is not asked to sign off an inspection from before the transfer", async () => {

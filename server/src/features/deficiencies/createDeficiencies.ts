@@ -8,7 +8,7 @@ import { announceAssignment, getDefaultAssigneeId } from "./assignments";
 /** Creates one deficiency for each failed item. It owns the item's photo, so that its assignee can see it. */
 export async function createDeficiencies(
   context: MemberContext,
-  inspectionId: string,
+  { id: inspectionId, submittedAt }: { id: string; submittedAt: string },
   job: { id: string; timezone: string },
   failedItems: readonly (ScoredItem & { score: number })[]
 ): Promise<void> {
@@ -38,7 +38,7 @@ export async function createDeficiencies(
     )
     .returningAll()
     .execute();
-  const event = { orgId, kind: "created", actorId: member.id, assigneeId, at: now } as const;
+  const event = { orgId, kind: "created", actorId: member.id, assigneeId, at: submittedAt } as const;
   await db
     .insertInto("deficiencyEvents")
     .values(deficiencies.map(({ id }) => ({ ...event, deficiencyId: id })))

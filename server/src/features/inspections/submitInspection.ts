@@ -57,7 +57,7 @@ export async function submitInspection(context: MemberContext, input: Inspection
 
   const photoIds = items.filter((item) => !isFailed(item)).flatMap(({ photo }) => photo ?? []);
   await attachFiles(context, { type: "inspection", id }, photoIds);
-  await createDeficiencies(context, id, job, items.filter(isFailed));
+  await createDeficiencies(context, inspection, job, items.filter(isFailed));
   if (isStaffInspection(inspection))
     await advanceSchedule(context, input, getLocalDate(inspection.submittedAt, job.timezone));
   context.publishChange(inspectionTopic, { jobId });

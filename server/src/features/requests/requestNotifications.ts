@@ -1,5 +1,6 @@
 import type { TargetRequestStatus, WorkRequest } from "@crewpost/core/requests/schemas";
 import type { Language } from "@crewpost/core/values/fields";
+import { getJobInScope } from "../../shared/authorization/scope";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { notifyMembers } from "../../shared/push/notifyMembers";
 import { listJobCustomerIds, listJobSupervisorIds } from "../../shared/push/recipients";
@@ -11,10 +12,13 @@ const statusTitles: Record<TargetRequestStatus, Record<Language, string>> = {
   declined: { en: "Request declined", es: "Solicitud rechazada" }
 };
 
-async function listRecipientIds({ db }: MemberContext, request: WorkRequest): Promise<string[]> {
+async function listRecipientIds({ db, member }: MemberContext, request: WorkRequest): Promise<string[]> {
   const { status, jobId, customerAccountId, createdBy } = request;
   if (status === "submitted") return listJobSupervisorIds(db, jobId, "requests.submit");
-  return customerAccountId ? listJobCustomerIds(db, jobId, "requests.submit") : [createdBy];
+  if (!customerAccountId) return [createdBy];
+  // The job may have passed to another customer since the request.
+  const job = await getJobInScope(db, member, jobId);
+  return job.customerAccountId === customerAccountId ? listJobCustomerIds(db, jobId, "requests.submit") : [];
 }
 
 /** Tells the supervisors of a new request, and the side that asked of every later status. */

@@ -5,7 +5,6 @@ import type { Language } from "@crewpost/core/values/fields";
 import { readImages } from "../../../shared/files/fileStorage";
 import type { MemberContext } from "../../../shared/http/bindRoute";
 import { listDeficiencies } from "../../deficiencies/deficiencyQueries";
-import { getJob } from "../../jobs/jobQueries";
 import { getInspection } from "../inspectionQueries";
 import { type ReportTexts, reportTexts } from "./reportTexts";
 
@@ -30,7 +29,13 @@ export async function loadReportContent(
 ): Promise<ReportContent> {
   const { db, member } = context;
   const inspection = await getInspection(context, inspectionId);
-  const { customerName, address } = await getJob(db, member, inspection.jobId);
+  const { customerName, address } = await db
+    .selectFrom("inspections")
+    .innerJoin("jobs", "jobs.id", "inspections.jobId")
+    .innerJoin("customerAccounts", "customerAccounts.id", "inspections.customerAccountId")
+    .select(["customerAccounts.name as customerName", "jobs.address"])
+    .where("inspections.id", "=", inspectionId)
+    .executeTakeFirstOrThrow();
   const deficiencies = await listDeficiencies(context, { inspectionId, limit: maxTemplateItemCount });
   const locale = `${language}-US`;
   const dateFormat = new Intl.DateTimeFormat(locale, { dateStyle: "medium", timeZone: "UTC" });
