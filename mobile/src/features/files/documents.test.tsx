@@ -3,7 +3,7 @@ import { fileRoutes } from "@crewpost/core/files/routes";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import { WebView } from "react-native-webview";
 import { renderOnToday } from "../../../test/renderOnToday";
 import PdfPages from "../../shared/files/pdf/PdfPages";
@@ -74,9 +74,10 @@ test("the signature pad refuses a blank signature, then stores the drawn one wit
   await screen.findByText("The signature is blank.");
   expect(onSign).not.toHaveBeenCalled();
 
-  fireEvent(screen.UNSAFE_getByType(WebView), "message", {
-    nativeEvent: { data: "data:image/png;base64,AQID" }
-  });
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+  for (const data of ["BEGIN", "data:image/png;base64,AQID"])
+    fireEvent(screen.UNSAFE_getByType(WebView), "message", { nativeEvent: { data } });
+  expect(dismissKeyboard).toHaveBeenCalled();
   fireEvent.press(screen.getByText("Sign"));
   await waitFor(() => expect(onSign).toHaveBeenCalled());
   const [{ fileId, signerName, contentHash }] = onSign.mock.calls[0];

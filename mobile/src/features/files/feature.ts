@@ -1,7 +1,7 @@
 import { allowMembers } from "@crewpost/core/api/access";
-import { CameraRecovery } from "../../shared/files/cameraRecovery";
 import { en } from "../../shared/files/i18n/en";
 import { es } from "../../shared/files/i18n/es";
+import { PickerRecovery } from "../../shared/files/pickerRecovery";
 import { deleteTemporaryFiles } from "../../shared/files/temporaryFiles";
 import type { AppFeature } from "../../shared/registry/appFeature";
 
@@ -13,6 +13,6 @@ declare module "../../shared/i18n/translation" {
 
 export const filesFeature: AppFeature = {
   translations: { files: { en, es } },
-  backgroundTasks: [{ access: allowMembers(), component: CameraRecovery }],
+  backgroundTasks: [{ access: allowMembers(), component: PickerRecovery }],
   signOutHandlers: [deleteTemporaryFiles]
 };

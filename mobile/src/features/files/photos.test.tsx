@@ -18,9 +18,9 @@ import { requestCreateWrite } from "../requests/api/requestWrites";
 jest.mock("expo-image-picker");
 jest.mock("expo-image-manipulator", () => ({ SaveFormat: { JPEG: "jpeg" }, ImageManipulator: {} }));
 
-/** A picture's URI is its size, such as "3024x4032". The saved file holds the size and format as text. */
+/** A picture's URI ends in its size, such as "3024x4032". The saved file holds the size and format as text. */
 ImageManipulator.manipulate = (uri) => {
-  let [width, height] = uri.split("x").map(Number);
+  let [width, height] = uri.split("/").at(-1).split("x").map(Number);
   const context = {
     release() {},
     resize(size) {
@@ -125,8 +125,17 @@ test("a refused photo is dropped on the Unsent screen, and its record is sent wi
   );
 });
 
-test("a denied camera offers the gallery", async () => {
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+test("the picker's full-size copy is deleted once the photo is compressed", async () => {
+  await renderForm();
+  const pickedFile = new File(Paths.cache, "3024x4032");
+  pickedFile.write("full size");
+  await choosePhotos(pickedFile.uri);
+  expect(pickedFile.exists).toBe(false);
+});
+
+test.each(["camera", "storage"])("a denied %s permission offers the gallery", async (permission) => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: permission !== "camera" });
+  ImagePicker.launchCameraAsync.mockRejectedValue({ code: "ERR_USER_REJECTED_PERMISSIONS" });
   ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce(buildResult("800x600"));
   await renderForm();
   await pressButton("Take photo");
@@ -160,7 +169,7 @@ test("removing a photo closes the viewer, so that iOS can present a dialog about
 
 test("a photo taken while the system killed the app joins the draft's photos after the restart", async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
-  ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  ImagePicker.launchCameraAsync.mockReset().mockReturnValueOnce(new Promise(() => {}));
   const { restartApp } = await renderForm();
   await choosePhotos("800x600");
   await waitFor(() => expect(screen.getByText("Take photo")).toBeEnabled());
@@ -170,6 +179,17 @@ test("a photo taken while the system killed the app joins the draft's photos aft
   ImagePicker.getPendingResultAsync.mockResolvedValueOnce(buildResult("3024x4032"));
   restartApp();
   expect(await screen.findByLabelText("Photo 2 of 2")).toBeOnTheScreen();
+});
+
+test("photos chosen in the gallery while the system killed the app reach their field, up to its limit", async () => {
+  ImagePicker.launchImageLibraryAsync.mockReset().mockReturnValueOnce(new Promise(() => {}));
+  const { restartApp } = await renderForm();
+  await pressButton("Choose photos");
+  await waitFor(() => expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalled());
+
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(buildResult(...Array(11).fill("800x600")));
+  restartApp();
+  expect(await screen.findByLabelText("Photo 10 of 10")).toBeOnTheScreen();
 });
 
 test("a draft that cannot be stored says so until Retry stores it", async () => {

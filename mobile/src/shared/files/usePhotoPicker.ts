@@ -12,8 +12,8 @@ import { confirmAction } from "../ui/confirmAction";
 import { showNotificationToast } from "../ui/toasts";
 import { waitForModalDismissal } from "../ui/waitForModalDismissal";
 import { useLatestRef } from "../utils/useLatestRef";
-import { useCameraRecovery } from "./cameraRecovery";
 import { importPhoto } from "./importPhoto";
+import { usePickerRecovery } from "./pickerRecovery";
 
 interface PhotoPickerOptions {
   /** Identifies the field, also after a restart. */
@@ -29,36 +29,44 @@ function openGallery(remainingCount: number): Promise<ImagePickerResult> {
   });
 }
 
+async function offerGallery(remainingCount: number): Promise<ImagePickerResult | null> {
+  const isAccepted = await confirmAction({
+    title: translateText("files.cameraDenied.title"),
+    message: translateText("files.cameraDenied.message"),
+    confirmLabel: translateText("files.choosePhotos"),
+    isDestructive: false
+  });
+  if (!isAccepted) return null;
+  await waitForModalDismissal();
+  return openGallery(remainingCount);
+}
+
+async function openCamera(remainingCount: number): Promise<ImagePickerResult | null> {
+  if (!(await requestCameraPermissionsAsync()).granted) return offerGallery(remainingCount);
+  return launchCameraAsync({ cameraType: CameraType.back }).catch((error: { code?: string }) => {
+    // Up to Android 9, the launch also asks for the storage permission.
+    if (error.code === "ERR_USER_REJECTED_PERMISSIONS") return offerGallery(remainingCount);
+    throw error;
+  });
+}
+
 export function usePhotoPicker({ recoveryKey, remainingCount, onPicked }: PhotoPickerOptions): {
   takePhoto(): void;
   choosePhotos(): void;
   isBusy: boolean;
 } {
   const { fileStores } = useServices();
-  const recordCapture = useCameraRecovery(recoveryKey, (photoId) => onPicked([photoId]));
+  const recordRequest = usePickerRecovery(recoveryKey, (photoIds) =>
+    onPicked(photoIds.slice(0, remainingCount))
+  );
   // While photos are being compressed the form can change, or a list can reuse this component for another field.
   const latestCallbacksRef = useLatestRef({ [recoveryKey]: onPicked });
 
-  async function openCamera(): Promise<ImagePickerResult | null> {
-    if ((await requestCameraPermissionsAsync()).granted) {
-      await recordCapture();
-      return launchCameraAsync({ cameraType: CameraType.back });
-    }
-    const isGalleryAccepted = await confirmAction({
-      title: translateText("files.cameraDenied.title"),
-      message: translateText("files.cameraDenied.message"),
-      confirmLabel: translateText("files.choosePhotos"),
-      isDestructive: false
-    });
-    if (!isGalleryAccepted) return null;
-    await waitForModalDismissal();
-    return openGallery(remainingCount);
-  }
-
-  const pickPhotos = useAction(async (source: "camera" | "gallery") => {
+  const pickPhotos = useAction(async (openPicker: typeof openCamera) => {
     // A selectionLimit of 0 would mean no limit.
     if (remainingCount <= 0) return;
-    const assets = (await (source === "camera" ? openCamera() : openGallery(remainingCount)))?.assets ?? [];
+    await recordRequest();
+    const assets = (await openPicker(remainingCount))?.assets ?? [];
     // Browsers and older Android pickers ignore selectionLimit.
     if (assets.length > remainingCount) {
       const omittedText = translateText("files.photosOmitted", { count: assets.length - remainingCount });
@@ -74,8 +82,8 @@ export function usePhotoPicker({ recoveryKey, remainingCount, onPicked }: PhotoP
   });
 
   return {
-    takePhoto: () => pickPhotos.run("camera"),
-    choosePhotos: () => pickPhotos.run("gallery"),
+    takePhoto: () => pickPhotos.run(openCamera),
+    choosePhotos: () => pickPhotos.run(openGallery),
     isBusy: pickPhotos.isRunning
   };
 }

@@ -1,4 +1,5 @@
 import { type ReactNode, useRef } from "react";
+import { Keyboard } from "react-native";
 import SignatureCanvas, { type SignatureViewRef } from "react-native-signature-canvas";
 import { colors } from "../theme/theme";
 import type { SignaturePadProps } from "./signaturePadProps";
@@ -15,6 +16,8 @@ export default function SignaturePad({ onChange }: SignaturePadProps): ReactNode
       webStyle={webStyle}
       penColor={colors.main}
       minWidth={1.2}
+      // A touch in a WebView leaves the keyboard open, over most of the pad.
+      onBegin={() => Keyboard.dismiss()}
       onEnd={() => canvasRef.current?.readSignature()}
       onOK={onChange}
     />

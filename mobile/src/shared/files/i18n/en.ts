@@ -41,6 +41,8 @@ export const en = {
     file_missing: "A photo or file is missing.",
     invalid_image: "This picture is damaged or in a format that can't be read.",
     image_too_large: "This picture is too large. Choose a smaller one.",
+    upload_quota_exceeded:
+      "Too many of your photos and files were never added to a record. Send your unsent work first, then try again.",
     invalid_pdf: "This file is not a complete PDF.",
     unsupported_file: "Only JPEG, PNG and PDF files are accepted."
   }

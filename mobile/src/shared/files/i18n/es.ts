@@ -43,6 +43,8 @@ export const es: typeof en = {
     file_missing: "Falta una foto o un archivo.",
     invalid_image: "Esta imagen está dañada o tiene un formato que no se puede leer.",
     image_too_large: "Esta imagen es demasiado grande. Elige una más pequeña.",
+    upload_quota_exceeded:
+      "Tienes demasiadas fotos y archivos que nunca se agregaron a un registro. Envía primero tu trabajo pendiente y vuelve a intentarlo.",
     invalid_pdf: "Este archivo no es un PDF completo.",
     unsupported_file: "Solo se aceptan archivos JPEG, PNG y PDF."
   }
