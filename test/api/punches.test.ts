@@ -50,13 +50,16 @@ describe("location", () => {
       { lat: 41.907, accuracyM: 3000 },
       { inGeofence: true, flags: ["low_accuracy"] }
     ],
-    [{ locationMocked: true }, { inGeofence: true, flags: ["mock_location"], locationMocked: true }],
+    [{ locationMocked: true }, { inGeofence: true, flags: ["mock_location"] }],
     [
       { lat: null, lng: null, locationError: "permission_denied" },
       { inGeofence: false, flags: ["no_location"], locationError: "permission_denied" }
     ]
   ])("a punch with %j is saved as %j", async (fields, expected) => {
-    expect(await sendPunch(buildPunch("in", now, fields))).toMatchObject({ status: 201, body: expected });
+    expect(await sendPunch(buildPunch("in", now, fields))).toMatchObject({
+      status: 201,
+      body: { ...fields, ...expected }
+    });
     expect((await employee.call(clockRoutes.getClockStatus)).punches).toMatchObject([expected]);
   });
 });
