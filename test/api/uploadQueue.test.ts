@@ -5,10 +5,13 @@ import { buildScoredItems, getInspectionSignedContent } from "@crewpost/core/ins
 import { inspectionRoutes } from "@crewpost/core/inspections/routes";
 import { inspectionTemplateRoutes } from "@crewpost/core/inspectionTemplates/routes";
 import { hashSignedContent } from "@crewpost/core/signatures/signing";
+import { surveyRoutes } from "@crewpost/core/surveys/routes";
+import { getSurveyResponseSignedContent } from "@crewpost/core/surveys/surveyRules";
 import { ticketRoutes } from "@crewpost/core/tickets/routes";
 import { getTicketSignedContent } from "@crewpost/core/tickets/ticketChanges";
 import { createWorkInputBuilder } from "@crewpost/dev/api/createWorkInputBuilder";
 import { setUpOrganisation } from "@crewpost/dev/api/setUpOrganisation";
+import { buildResponseBody, createSurvey } from "@crewpost/dev/api/surveyActions";
 import { drawSignature } from "@crewpost/dev/files/drawSignature";
 import { createSimulatedPhone } from "@crewpost/dev/simulation/createSimulatedPhone";
 import { punchWrite } from "@crewpost/mobile/src/features/clock/api/punchWrite";
@@ -17,6 +20,7 @@ import {
   inspectionWrite
 } from "@crewpost/mobile/src/features/inspections/api/inspectionWrites";
 import { signatureWrites } from "@crewpost/mobile/src/features/inspections/api/signatureWrites";
+import { responseSignatureWrite } from "@crewpost/mobile/src/features/surveys/api/responseWrites";
 import { ticketEditWrite, ticketSignWrite } from "@crewpost/mobile/src/features/tickets/api/ticketWrites";
 import { createUploadQueue } from "@crewpost/mobile/src/shared/files/createUploadQueue";
 import { applyQueuedWrites } from "@crewpost/mobile/src/shared/offline/queueReducers";
@@ -31,9 +35,9 @@ const photo = await sharp(randomBytes(900 * 720 * 3), { raw: { width: 900, heigh
   .jpeg()
   .toBuffer();
 
-let admin, job, template, phone;
+let organisation, admin, job, template, phone;
 beforeEach(async () => {
-  const organisation = await setUpOrganisation(server);
+  organisation = await setUpOrganisation(server);
   admin = organisation.admin;
   job = await organisation.createJob();
   const items = Array.from({ length: 10 }, (_value, index) => ({
@@ -213,6 +217,24 @@ describe("dropping a file that the phone has lost", () => {
 
     await expect.poll(async () => (await admin.send(route, { params: { id } })).body.status).toBe("signed");
     expect((await getRecord(route, { id })).scores[0].photo).toBeNull();
+  });
+
+  test("lets a survey response whose signature it was be signed again", async () => {
+    const customer = await organisation.createMember("customer", {
+      customerAccountId: job.customerAccountId
+    });
+    const survey = await createSurvey(admin, { jobIds: [job.id], requiresSignature: true });
+    const response = await customer.call(surveyRoutes.submitSurveyResponse, {
+      body: buildResponseBody(survey, job.id, [4])
+    });
+    const signResponse = () =>
+      enqueueSignature(responseSignatureWrite, getSurveyResponseSignedContent(response));
+    phone = createSimulatedPhone(server.url, customer, [responseSignatureWrite]);
+    await loseAndDropFile(await signResponse());
+    const fileId = await signResponse();
+    await expect
+      .poll(() => getRecord(surveyRoutes.getSurveyResponse, response))
+      .toMatchObject({ signature: { fileId } });
   });
 
   test("never passes the placeholder off as a signature", async () => {

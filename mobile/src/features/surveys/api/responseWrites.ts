@@ -31,6 +31,8 @@ export const responseSignatureWrite: WriteDefinition<
   route: surveyRoutes.signSurveyResponse,
   lane: "records",
   getOrderKey: ({ params }) => params.id,
+  // A refused signature is replaced by signing again, which must not wait behind it.
+  continuesAfterRefusal: true,
   describeWrite: ({ metadata: { title, signer } }, t) => ({
     title: t("surveys.response.signature"),
     lines: [title, signer.name]
