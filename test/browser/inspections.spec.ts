@@ -48,6 +48,7 @@ test("acceptance 7: a customer scores 5, 2 and N/A, and gets 70% and one open de
   const { page } = await openApp({ actor: site.customer, viewport: { width: 320, height: 568 } });
   await openTab(page, "Inspections");
   await getButton(page, "Start inspection").click();
+  await expect(getButton(page, /^Site.*Test Tower/)).toBeVisible();
   await getButton(page, /^Test Checklist/).click();
   await scoreItems(page, [5, 2, "N/A"]);
   await expect(getItem(page, 2)).toContainText("This creates a deficiency.");
@@ -197,6 +198,7 @@ test("the customer signs off on the inspector's phone while it is offline", asyn
   await fillFields(page, { "Signer's name": "Andrés Muñoz" });
   await signOnPad(page);
   await expect(getText(page, "Signed off")).toBeVisible();
+  await expect(getText(page, "The report is ready once this has been sent.")).toBeVisible();
 
   await setApiReachable(true);
   await page.reload();
@@ -242,4 +244,28 @@ test("an admin adapts a starter template and schedules it, and it comes due on t
   await page.goto("/app/jobs");
   await getButton(page, /Night post · Monthly/).click();
   await expect(getText(page, "0 of 17 scored")).toBeVisible();
+});
+
+test("an admin who starts an inspection with no template is led to the templates", async ({
+  organisation,
+  openApp
+}) => {
+  await organisation.createJob();
+  const { page } = await openApp({ actor: organisation.admin, path: "inspections/start" });
+  await getButton(page, "Inspection templates").click();
+  await expect(getButton(page, "New template")).toBeVisible();
+});
+
+test("an assignee from another job is not offered the inspection, which they cannot read", async ({
+  site,
+  openApp
+}) => {
+  const [{ id }] = await site.createDeficiencies([1]);
+  const actor = await site.createMember("employee", { grants: ["inspections.perform"] });
+  await site.admin.call(deficiencyRoutes.assignDeficiencies, {
+    body: { deficiencyIds: [id], assigneeId: actor.id }
+  });
+  const { page } = await openApp({ actor, path: `deficiencies/${id}` });
+  await expect(getButton(page, "Resolve")).toBeVisible();
+  await expect(getButton(page, "View the inspection")).toBeHidden();
 });

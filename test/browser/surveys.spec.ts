@@ -181,3 +181,19 @@ test("an admin finds an answered survey's questions fixed, closes it, and duplic
     { title: "April check", response: null }
   ]);
 });
+
+test("a customer who opens an unanswered survey from the list can answer it, and filters by site", async ({
+  organisation,
+  openApp
+}) => {
+  const { id, customerAccountId } = await organisation.createJob();
+  const secondJob = await organisation.createJob({ name: "Clinic", customerAccountId });
+  const actor = await organisation.createMember("customer", { customerAccountId });
+  await createSurvey(organisation.admin, { jobIds: [id, secondJob.id] });
+
+  const { page } = await openApp({ actor, path: "surveys" });
+  await getButton(page, /^Service check/).click();
+  await expect(getButton(page, /^Site.*All sites/)).toBeVisible();
+  await getButton(page, "Answer this survey").click();
+  await expect(getRadio(page, "4 out of 5")).toBeVisible();
+});

@@ -1,8 +1,14 @@
-import { type AccessRule, allowMembers, allowStaff } from "../api/access";
+import { type AccessRule, allowMembers, allowStaff, hasAccess, type Principal } from "../api/access";
 import { maxPhotosPerRecord } from "../files/schemas";
 import { addDays } from "../time/dates";
 import { getLocalDate } from "../time/zones";
-import type { Deficiency, DeficiencyEvent, DeficiencyStatus, StatusChange } from "./schemas";
+import {
+  type Deficiency,
+  type DeficiencyEvent,
+  type DeficiencyStatus,
+  deficiencyStatuses,
+  type StatusChange
+} from "./schemas";
 
 const dueDayCount = 2;
 
@@ -18,6 +24,14 @@ export const deficiencyTransitions: Record<DeficiencyStatus, Transition> = {
   in_progress: { from: ["open"], access: allowStaff(), eventKind: "started" },
   resolved: { from: ["open", "in_progress"], access: allowStaff(), eventKind: "resolved" }
 };
+
+/** The statuses to which `member` can move the deficiency. */
+export function listNextStatuses({ status }: Deficiency, member: Principal): DeficiencyStatus[] {
+  return deficiencyStatuses.filter((nextStatus) => {
+    const { from, access } = deficiencyTransitions[nextStatus];
+    return from.includes(status) && hasAccess(member, access);
+  });
+}
 
 export function getDefaultDueDate(now: string, timeZone: string): string {
   return addDays(getLocalDate(now, timeZone), dueDayCount);

@@ -8,7 +8,7 @@ import {
   instantSchema
 } from "../values/fields";
 
-const deficiencyStatuses = ["open", "in_progress", "resolved"] as const;
+export const deficiencyStatuses = ["open", "in_progress", "resolved"] as const;
 export type DeficiencyStatus = (typeof deficiencyStatuses)[number];
 
 export const deficiencyFilters = ["unresolved", "overdue", "resolved"] as const;

@@ -7,7 +7,6 @@ import JobInvoicesLink from "./components/JobInvoicesLink";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
 import InvoiceListScreen from "./screens/InvoiceListScreen";
-import InvoiceScreen from "./screens/InvoiceScreen";
 
 declare module "../../shared/i18n/translation" {
   interface Catalogues {
@@ -31,7 +30,12 @@ export const invoicesFeature: AppFeature = {
   tabs: [{ key: "Billing", access, component: InvoiceListScreen }],
   screens: [
     { name: "InvoiceList", path: "invoices", access, component: InvoiceListScreen },
-    { name: "Invoice", path: "invoices/:invoiceId", access, component: InvoiceScreen },
+    {
+      name: "Invoice",
+      path: "invoices/:invoiceId",
+      access,
+      component: lazy(() => import("./screens/InvoiceScreen"))
+    },
     {
       name: "InvoiceUpload",
       path: "admin/invoices/upload",

@@ -10,7 +10,6 @@ import QualitySurveyRows from "./components/QualitySurveyRows";
 import SurveyPrefetch from "./components/SurveyPrefetch";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
-import SurveyListScreen from "./screens/SurveyListScreen";
 import SurveyResponseScreen from "./screens/SurveyResponseScreen";
 import SurveyRunnerScreen from "./screens/SurveyRunnerScreen";
 import SurveySignatureScreen from "./screens/SurveySignatureScreen";
@@ -40,7 +39,12 @@ const builderAccess = surveyRoutes.createSurvey.access;
 export const surveysFeature: AppFeature = {
   translations: { surveys: { en, es } },
   screens: [
-    { name: "SurveyList", path: "surveys", access: readerAccess, component: SurveyListScreen },
+    {
+      name: "SurveyList",
+      path: "surveys",
+      access: readerAccess,
+      component: lazy(() => import("./screens/SurveyListScreen"))
+    },
     {
       name: "SurveyRunner",
       path: "surveys/:surveyId",

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, Image, View } from "react-native";
-import { describeError, NetworkError } from "../api/errors";
+import { describeError, isApiUnreachable } from "../api/errors";
 import { colors } from "../theme/theme";
 import Icon from "../ui/Icon";
 import Notice from "../ui/Notice";
@@ -27,7 +27,7 @@ export default function StoredImage({ fileId, size, label }: StoredImageProps): 
       />
     );
   }
-  const errorIcon = error instanceof NetworkError ? "cloud-off" : "broken-image";
+  const errorIcon = isApiUnreachable(error) ? "cloud-off" : "broken-image";
   return (
     <View className="flex-1 items-center justify-center p-4">
       {!error && <ActivityIndicator aria-hidden color={colors.accent} />}

@@ -1,38 +1,30 @@
-import { hasAccess } from "@crewpost/core/api/access";
-import { deficiencyTransitions } from "@crewpost/core/deficiencies/deficiencyRules";
 import type { Deficiency, DeficiencyStatus } from "@crewpost/core/deficiencies/schemas";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useAction } from "../../../shared/api/useApiWrite";
 import { useTranslate } from "../../../shared/i18n/translation";
 import { useAppNavigation } from "../../../shared/registry/navigation";
-import { useMembership } from "../../../shared/session/useMembership";
 import Button from "../../../shared/ui/Button";
 import { useChangeStatus } from "../api/useChangeStatus";
 
 interface DeficiencyActionsProps {
   deficiency: Deficiency;
+  nextStatuses: readonly DeficiencyStatus[];
 }
 
-export default function DeficiencyActions({ deficiency }: DeficiencyActionsProps): ReactNode {
+export default function DeficiencyActions({ deficiency, nextStatuses }: DeficiencyActionsProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const membership = useMembership();
   const changeStatus = useChangeStatus(deficiency);
   const startWork = useAction(() => changeStatus({ status: "in_progress", note: null, photoIds: [] }));
   const params = { deficiencyId: deficiency.id };
 
-  function canChangeTo(status: DeficiencyStatus): boolean {
-    const { from, access } = deficiencyTransitions[status];
-    return from.includes(deficiency.status) && hasAccess(membership, access);
-  }
-
   return (
     <View className="flex-row gap-2">
-      {canChangeTo("in_progress") && (
+      {nextStatuses.includes("in_progress") && (
         <Button variant="soft" label={t("deficiencies.start")} onPress={startWork.run} />
       )}
-      {canChangeTo("resolved") && (
+      {nextStatuses.includes("resolved") && (
         <Button
           className="flex-1"
           icon="task-alt"
@@ -40,7 +32,7 @@ export default function DeficiencyActions({ deficiency }: DeficiencyActionsProps
           onPress={() => navigation.navigate("ResolveDeficiency", params)}
         />
       )}
-      {canChangeTo("open") && (
+      {nextStatuses.includes("open") && (
         <Button
           className="flex-1"
           variant="soft"

@@ -1,11 +1,13 @@
+import { listNextStatuses } from "@crewpost/core/deficiencies/deficiencyRules";
 import { deficiencyRoutes } from "@crewpost/core/deficiencies/routes";
+import type { Deficiency } from "@crewpost/core/deficiencies/schemas";
 import { inspectionRoutes } from "@crewpost/core/inspections/routes";
 import type { ReactNode } from "react";
 import { joinDetails } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import Screen from "../../../shared/layout/Screen";
 import { useAppNavigation } from "../../../shared/registry/navigation";
-import { useHasAccess } from "../../../shared/session/useMembership";
+import { useHasAccess, useMembership } from "../../../shared/session/useMembership";
 import Button from "../../../shared/ui/Button";
 import Card from "../../../shared/ui/Card";
 import ListRow from "../../../shared/ui/ListRow";
@@ -21,14 +23,27 @@ export default function DeficiencyDetailScreen(): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const canAssign = useHasAccess(deficiencyRoutes.assignDeficiencies.access);
-  const canReadInspection = useHasAccess(inspectionRoutes.getInspection.access);
+  const membership = useMembership();
+  const { role, jobIds } = membership;
+  const hasInspectionGrant = useHasAccess(inspectionRoutes.getInspection.access);
+  // Staff can be assigned a deficiency at a job that is not theirs.
+  const canReadInspection = (jobId: string): boolean =>
+    hasInspectionGrant && (role === "admin" || role === "customer" || jobIds.includes(jobId));
+
+  function renderFooter(deficiency: Deficiency): ReactNode {
+    const nextStatuses = listNextStatuses(deficiency, membership);
+    return (
+      nextStatuses.length > 0 && <DeficiencyActions deficiency={deficiency} nextStatuses={nextStatuses} />
+    );
+  }
+
   return (
     <DeficiencyLoader>
       {(deficiency) => (
         <Screen
           title={t("deficiencies.singular")}
           subtitle={deficiency.jobName}
-          footer={<DeficiencyActions deficiency={deficiency} />}
+          footer={renderFooter(deficiency)}
         >
           <Card
             title={deficiency.itemText}
@@ -59,7 +74,7 @@ export default function DeficiencyDetailScreen(): ReactNode {
           </Card>
           <BeforeAfterCard deficiency={deficiency} />
           <DeficiencyHistoryCard deficiency={deficiency} />
-          {canReadInspection && (
+          {canReadInspection(deficiency.jobId) && (
             <ListRow
               icon="fact-check"
               title={t("deficiencies.openInspection")}

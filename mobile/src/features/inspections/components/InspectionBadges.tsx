@@ -3,6 +3,7 @@ import type { InspectionSummary } from "@crewpost/core/inspections/schemas";
 import type { ReactNode } from "react";
 import { useTranslate } from "../../../shared/i18n/translation";
 import QueuedBadge from "../../../shared/offline/QueuedBadge";
+import { useMembership } from "../../../shared/session/useMembership";
 import Badge from "../../../shared/ui/Badge";
 
 const appearances = {
@@ -24,10 +25,11 @@ interface InspectionBadgesProps {
 
 export default function InspectionBadges({ inspection }: InspectionBadgesProps): ReactNode {
   const t = useTranslate();
+  const { role } = useMembership();
   const stage = getStage(inspection);
   return (
     <>
-      <Badge {...appearances[stage]} label={t(`inspections.stages.${stage}`)} />
+      <Badge {...appearances[stage]} label={t(`inspections.stages.${stage}`, { context: role })} />
       <QueuedBadge recordId={inspection.id} />
     </>
   );

@@ -5,6 +5,7 @@ import { useTranslate } from "../../../shared/i18n/translation";
 import ListScreen from "../../../shared/layout/ListScreen";
 import { useDrafts } from "../../../shared/offline/useDraft";
 import { useAppNavigation } from "../../../shared/registry/navigation";
+import { useMembership } from "../../../shared/session/useMembership";
 import Badge from "../../../shared/ui/Badge";
 import Card from "../../../shared/ui/Card";
 import EmptyState from "../../../shared/ui/EmptyState";
@@ -14,10 +15,12 @@ import { useTemplates } from "../../inspectionTemplates/api/useTemplates";
 import DueBadge from "../../inspectionTemplates/components/DueBadge";
 import type { JobChoice } from "../../jobs/components/JobOptionsGate";
 import { getDraftId, inspectionDraftDefinition } from "../api/inspectionDrafts";
+import NoTemplatesState from "./NoTemplatesState";
 
 export default function TemplatePicker({ jobs, defaultJobId }: JobChoice): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
+  const { role } = useMembership();
   const [jobId, setJobId] = useState(defaultJobId);
   const query = useTemplates();
   const schedule = useInspectionSchedules().data?.items.find((candidate) => candidate.jobId === jobId);
@@ -49,18 +52,19 @@ export default function TemplatePicker({ jobs, defaultJobId }: JobChoice): React
       }}
       emptyState={
         jobId ? (
-          <EmptyState
-            icon="fact-check"
-            title={t("inspections.start.noTemplates")}
-            message={t("inspections.start.noTemplatesHint")}
-          />
+          <NoTemplatesState />
         ) : (
           <EmptyState icon="apartment" title={t("inspections.start.chooseJob")} />
         )
       }
     >
       <Card>
-        <SelectField label={t("inspections.job")} options={jobs} value={jobId} onChange={setJobId} />
+        <SelectField
+          label={t("site.jobLabel", { context: role })}
+          options={jobs}
+          value={jobId}
+          onChange={setJobId}
+        />
       </Card>
     </ListScreen>
   );

@@ -1,6 +1,5 @@
 export const en = {
   singular: "Inspection",
-  job: "Job",
   history: "Past inspections",
   empty: "No inspections yet",
   emptyHint: "Start one to score the site area by area. It works without a signal.",
@@ -10,15 +9,16 @@ export const en = {
   stages: {
     unsigned: "Not signed",
     awaitingSignOff: "Awaiting sign-off",
+    awaitingSignOff_customer: "Awaiting your sign-off",
     signed: "Signed",
     signedOff: "Signed off"
   },
   start: {
     title: "Start inspection",
-    subtitle: "Choose a job and a template",
-    chooseJob: "Choose the job to inspect",
-    noTemplates: "This job has no templates",
-    noTemplatesHint: "Ask the contractor's administrator to add one.",
+    subtitle: "Choose a template",
+    chooseJob: "Choose where to inspect",
+    noTemplates: "No templates here yet",
+    noTemplatesHint: "Ask the office at {{contractor}} to add one.",
     resume: "Continue draft"
   },
   runner: {
@@ -42,7 +42,7 @@ export const en = {
     unscored_other: "{{count}} items are not scored",
     keepScoring: "Keep scoring",
     markNotApplicable: "Mark as N/A",
-    deficiencyHint: "Each goes to the job's supervisor, due in two days.",
+    deficiencyHint: "Each goes to the site's supervisor, due in two days.",
     notesHint: "Notes, comments and photos appear in the customer's report.",
     submit: "Submit and sign",
     confirmQuestion: "Submit this inspection?",
@@ -65,10 +65,13 @@ export const en = {
       action: "Sign off",
       statement: "I have reviewed this inspection: {{pct}}, with {{deficiencies}}."
     },
-    collect: "Customer sign-off",
     notNeeded: "This inspection does not need your signature"
   },
-  report: { open: "Report", switchTo: { en: "Show in English", es: "Show in Spanish" } },
+  report: {
+    open: "Report",
+    queued: "The report is ready once this has been sent.",
+    switchTo: { en: "Show in English", es: "Show in Spanish" }
+  },
   errors: {
     no_scored_item: "Score at least one item.",
     too_many_inspection_photos: "Items scored 3 or higher, or N/A, can have 10 photos in all. Remove some.",

@@ -2,7 +2,6 @@ import type { en } from "./en";
 
 export const es: typeof en = {
   singular: "Inspección",
-  job: "Sitio",
   history: "Inspecciones anteriores",
   empty: "Todavía no hay inspecciones",
   emptyHint: "Inicia una para calificar el sitio área por área. Funciona sin señal.",
@@ -11,16 +10,17 @@ export const es: typeof en = {
   notes: "Notas",
   stages: {
     unsigned: "Sin firmar",
-    awaitingSignOff: "Espera al cliente",
+    awaitingSignOff: "Falta la firma del cliente",
+    awaitingSignOff_customer: "Falta tu firma",
     signed: "Firmada",
-    signedOff: "Con conformidad"
+    signedOff: "Firmada por el cliente"
   },
   start: {
     title: "Iniciar inspección",
     subtitle: "Elige sitio y plantilla",
     chooseJob: "Elige el sitio que vas a inspeccionar",
     noTemplates: "Este sitio no tiene plantillas",
-    noTemplatesHint: "Pide al administrador del contratista que agregue una.",
+    noTemplatesHint: "Pide a la oficina de {{contractor}} que agregue una.",
     resume: "Continuar borrador"
   },
   runner: {
@@ -63,20 +63,23 @@ export const es: typeof en = {
       statement: "Inspeccioné este sitio y lo califiqué con {{pct}}, con {{deficiencies}}."
     },
     signOff: {
-      title: "Conformidad del cliente",
+      title: "Firma del cliente",
       action: "Firmar",
       statement: "Revisé esta inspección: {{pct}}, con {{deficiencies}}."
     },
-    collect: "Firma del cliente",
     notNeeded: "Esta inspección no necesita tu firma"
   },
-  report: { open: "Informe", switchTo: { en: "Ver en inglés", es: "Ver en español" } },
+  report: {
+    open: "Informe",
+    queued: "El informe estará listo cuando esto se envíe.",
+    switchTo: { en: "Ver en inglés", es: "Ver en español" }
+  },
   errors: {
     no_scored_item: "Califica al menos un punto.",
     too_many_inspection_photos: "Los puntos con 3 o más, o N/A, admiten 10 fotos en total. Quita algunas.",
     not_the_inspector: "Solo quien inspeccionó puede firmar esta inspección.",
     inspection_already_signed: "Esta inspección ya estaba firmada.",
-    inspection_by_customer: "La inspección de un cliente no necesita conformidad.",
+    inspection_by_customer: "La inspección de un cliente no necesita otra firma.",
     inspection_not_signed: "Primero debe firmar quien inspeccionó.",
     inspection_already_signed_off: "El cliente ya había firmado esta inspección."
   }

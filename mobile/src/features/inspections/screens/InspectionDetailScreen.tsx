@@ -8,6 +8,7 @@ import { useQueuedWrites } from "../../../shared/offline/useQueue";
 import { useAppNavigation, useScreenParams } from "../../../shared/registry/navigation";
 import { useMembership } from "../../../shared/session/useMembership";
 import Button from "../../../shared/ui/Button";
+import Text from "../../../shared/ui/Text";
 import InspectionCards from "../components/InspectionCards";
 import InspectionLoader from "../components/InspectionLoader";
 
@@ -23,25 +24,30 @@ export default function InspectionDetailScreen(): ReactNode {
     const kind = getNextSignatureKind(inspection, membership.id);
     const isCollected = kind === "signOff" && membership.role !== "customer";
     return (
-      <View className="flex-row gap-2">
-        <Button
-          className={kind ? "" : "flex-1"}
-          variant={kind ? "soft" : "filled"}
-          icon="description"
-          label={t("inspections.report.open")}
-          isDisabled={!isSynchronized}
-          onPress={() => navigation.navigate("InspectionReport", { inspectionId })}
-        />
-        {kind && (
-          <Button
-            className="flex-1"
-            label={t(
-              isCollected ? "inspections.signatures.collect" : `inspections.signatures.${kind}.action`
-            )}
-            onPress={() => navigation.navigate("InspectionSignature", { inspectionId })}
-          />
+      <>
+        {!isSynchronized && (
+          <Text variant="caption" className="text-center">
+            {t("inspections.report.queued")}
+          </Text>
         )}
-      </View>
+        <View className="flex-row gap-2">
+          <Button
+            className={kind ? "" : "flex-1"}
+            variant={kind ? "soft" : "filled"}
+            icon="description"
+            label={t("inspections.report.open")}
+            isDisabled={!isSynchronized}
+            onPress={() => navigation.navigate("InspectionReport", { inspectionId })}
+          />
+          {kind && (
+            <Button
+              className="flex-1"
+              label={t(`inspections.signatures.${kind}.${isCollected ? "title" : "action"}`)}
+              onPress={() => navigation.navigate("InspectionSignature", { inspectionId })}
+            />
+          )}
+        </View>
+      </>
     );
   }
 

@@ -4,7 +4,7 @@ export const en = {
   numbered: "Invoice {{number}}",
   unpaid: "Unpaid",
   overdueAmount: "{{amount}} overdue",
-  searchPlaceholder: "Invoice number or job",
+  searchPlaceholder: "Invoice number or site",
   status: "Status",
   statuses: { all: "All", open: "Open", overdue: "Overdue", paid: "Paid" },
   empty: "No invoices yet",

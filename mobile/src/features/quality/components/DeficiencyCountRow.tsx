@@ -36,7 +36,9 @@ export default function DeficiencyCountRow({ jobId }: DeficiencyCountRowProps): 
       subtitle={
         page &&
         joinDetails(
-          t("quality.openCount", { number: formatCount(openCount) }),
+          openCount === 0
+            ? t("deficiencies.filters.unresolved.empty")
+            : t("quality.openCount", { number: formatCount(openCount) }),
           overdueCount > 0 && t("quality.overdueCount", { number: formatCount(overdueCount) })
         )
       }

@@ -27,7 +27,7 @@ export const en = {
   ranking: {
     highest: "Highest score first",
     lowest: "Lowest score first",
-    empty: "You have no jobs yet",
-    emptyHint: "Results appear here once you have a job to inspect."
+    empty: "No results yet",
+    emptyHint: "Results appear here once you have a site to inspect."
   }
 };

@@ -29,7 +29,7 @@ export const es: typeof en = {
   ranking: {
     highest: "De mayor a menor",
     lowest: "De menor a mayor",
-    empty: "Todavía no tienes sitios",
+    empty: "Todavía no hay resultados",
     emptyHint: "Los resultados aparecerán aquí cuando tengas un sitio que inspeccionar."
   }
 };

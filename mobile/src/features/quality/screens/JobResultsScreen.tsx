@@ -39,9 +39,11 @@ export default function JobResultsScreen(): ReactNode {
               <ScoreRing pct={averagePct}>
                 <Text variant="heading">{t("quality.results.mean")}</Text>
                 <Text color="muted">{t("quality.results.inspectionCount", { count: inspectionCount })}</Text>
-                <Text variant="caption">
-                  {t("quality.results.latest", { pct: formatPct(trend.at(-1)?.pct ?? null) })}
-                </Text>
+                {trend.length > 0 && (
+                  <Text variant="caption">
+                    {t("quality.results.latest", { pct: formatPct(trend.at(-1)?.pct ?? null) })}
+                  </Text>
+                )}
               </ScoreRing>
               <TrendChart trend={trend} />
             </Card>

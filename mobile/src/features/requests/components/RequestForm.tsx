@@ -24,7 +24,7 @@ const enteredFieldsSchema = requestInputSchema.omit({ id: true, jobId: true, dev
 
 export default function RequestForm({ jobs, defaultJobId }: JobChoice): ReactNode {
   const t = useTranslate();
-  const { id, name, customerAccountId } = useMembership();
+  const { id, name, role, customerAccountId } = useMembership();
   const enqueueWrite = useEnqueueWrite();
   const createWriteIdentity = useWriteIdentity();
   const finishEditing = useFinishEditing();
@@ -54,7 +54,7 @@ export default function RequestForm({ jobs, defaultJobId }: JobChoice): ReactNod
           form={form}
           name="job"
           component={SelectField}
-          label={t(customerAccountId ? "common.tabs.Site" : "requests.job")}
+          label={t("site.jobLabel", { context: role })}
           options={jobs}
         />
         <FormField

@@ -17,7 +17,6 @@ export const en = {
   unacknowledged: "Requests to acknowledge",
   showAll: "See all requests",
   new: "New request",
-  job: "Job",
   kind: "Type",
   description: "Description",
   descriptionPlaceholder: "What do you need, and where?",

@@ -19,7 +19,6 @@ export const es: typeof en = {
   unacknowledged: "Solicitudes por atender",
   showAll: "Ver todas las solicitudes",
   new: "Nueva solicitud",
-  job: "Sitio",
   kind: "Tipo",
   description: "Descripción",
   descriptionPlaceholder: "¿Qué necesitas y dónde?",

@@ -1,6 +1,8 @@
 import type { en } from "./en";
 
 export const es: typeof en = {
+  jobLabel: "Sitio",
+  jobLabel_customer: "Sitio",
   empty: "Todavía no hay sitios",
   emptyHint: "Tus sitios aparecerán aquí cuando {{contractor}} los configure."
 };

@@ -6,10 +6,9 @@ import { z } from "zod";
 import { type FormSubmission, useSchemaForm } from "../../../shared/forms/useSchemaForm";
 import { defineDraft, useDraft } from "../../../shared/offline/useDraft";
 import { useEnqueueWrite } from "../../../shared/offline/useQueue";
+import { useWriteIdentity } from "../../../shared/offline/useWriteIdentity";
 import { useAppNavigation } from "../../../shared/registry/navigation";
-import { useServices } from "../../../shared/services";
 import { useMembership } from "../../../shared/session/useMembership";
-import { generateId } from "../../../shared/utils/generateId";
 import { responseWrite } from "./responseWrites";
 
 interface ResponseValues {
@@ -51,7 +50,7 @@ export function useResponseForm(assignment: SurveyAssignment): ResponseForm {
     requiresSignature
   } = assignment;
   const { name: respondentName, role } = useMembership();
-  const { clock } = useServices();
+  const createWriteIdentity = useWriteIdentity();
   const navigation = useAppNavigation();
   const enqueueWrite = useEnqueueWrite();
   const { value: draft, saveDraft, deleteDraft } = useDraft(responseDraft, surveyId, null);
@@ -60,14 +59,7 @@ export function useResponseForm(assignment: SurveyAssignment): ResponseForm {
     schema: createResponseSchema(assignment),
     defaultValues: draft ?? { job: "", answers: {} },
     async onSubmit({ job, answers }) {
-      const body = {
-        id: generateId(),
-        surveyId,
-        surveyVersion,
-        jobId: job.id,
-        answers,
-        deviceTime: clock.getTime().at
-      };
+      const body = { ...createWriteIdentity(), surveyId, surveyVersion, jobId: job.id, answers };
       const respondent = {
         respondentName,
         isCustomer: role === "customer",

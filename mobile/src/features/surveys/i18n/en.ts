@@ -6,7 +6,6 @@ export const en = {
   pendingTitle: "Surveys for you",
   audiences: { customers: "Customers", staff: "Staff", both: "Customers and staff" },
   status: { open: "Open", openUntil: "Open until {{date}}", closed: "Closed" },
-  job: "Job",
   questionCount_one: "{{count}} question",
   questionCount_other: "{{count}} questions",
   responseCount_one: "{{count}} response",
@@ -15,15 +14,16 @@ export const en = {
   rating: "{{rating}} out of 5",
   list: {
     empty: "No surveys yet",
-    emptyHint: "Surveys about your jobs will appear here.",
+    emptyHint: "Surveys about your sites will appear here.",
     adminEmptyHint: "Create one to hear from customers or staff."
   },
   runner: {
+    open: "Answer this survey",
     draft: "Draft saved",
     onceHint: "You answer once, and your name is shown with your answers. A draft is saved as you go.",
     signatureHint: "You will sign at the end.",
     job: "Which site are your answers about?",
-    chooseJob: "Choose the site, above question 1.",
+    chooseJob: "Choose the site first.",
     optional: "Optional",
     lowestRating: "Poor",
     highestRating: "Excellent",
@@ -38,7 +38,8 @@ export const en = {
     confirmMessage: "You cannot change them afterwards.",
     confirm: "Submit",
     notOpen: "This survey is not open to you",
-    notOpenHint: "It has closed, or it is meant for other people."
+    notOpenHint: "It has closed, or it is meant for other people.",
+    showAll: "See all surveys"
   },
   response: {
     answered: "Answered",
@@ -65,6 +66,7 @@ export const en = {
     responses: "Responses",
     countOfTotal: "{{responseCount}} of {{recipientCount}}",
     allJobs: "All jobs",
+    allJobs_customer: "All sites",
     respondents: "Respondents",
     empty: "No responses yet",
     emptyHint: "Results appear here as people answer.",

@@ -8,7 +8,6 @@ export const es: typeof en = {
   pendingTitle: "Encuestas para ti",
   audiences: { customers: "Clientes", staff: "Personal", both: "Clientes y personal" },
   status: { open: "Abierta", openUntil: "Abierta hasta el {{date}}", closed: "Cerrada" },
-  job: "Sitio",
   questionCount_one: "{{count}} pregunta",
   questionCount_other: "{{count}} preguntas",
   responseCount_one: "{{count}} respuesta",
@@ -21,12 +20,13 @@ export const es: typeof en = {
     adminEmptyHint: "Crea una para conocer la opinión de los clientes o del personal."
   },
   runner: {
+    open: "Responder la encuesta",
     draft: "Borrador guardado",
     onceHint:
       "Respondes una sola vez y tu nombre aparece con tus respuestas. El borrador se guarda mientras avanzas.",
     signatureHint: "Firmarás al final.",
     job: "¿Sobre qué sitio respondes?",
-    chooseJob: "Elige el sitio, arriba de la pregunta 1.",
+    chooseJob: "Primero elige el sitio.",
     optional: "Opcional",
     lowestRating: "Malo",
     highestRating: "Excelente",
@@ -41,7 +41,8 @@ export const es: typeof en = {
     confirmMessage: "Después no podrás cambiarlas.",
     confirm: "Enviar",
     notOpen: "Esta encuesta no está abierta para ti",
-    notOpenHint: "Ya cerró o es para otras personas."
+    notOpenHint: "Ya cerró o es para otras personas.",
+    showAll: "Ver todas las encuestas"
   },
   response: {
     answered: "Respondida",
@@ -68,6 +69,7 @@ export const es: typeof en = {
     responses: "Respuestas",
     countOfTotal: "{{responseCount}} de {{recipientCount}}",
     allJobs: "Todos los sitios",
+    allJobs_customer: "Todos los sitios",
     respondents: "Quién respondió",
     empty: "Aún no hay respuestas",
     emptyHint: "Los resultados aparecen aquí a medida que la gente responde.",

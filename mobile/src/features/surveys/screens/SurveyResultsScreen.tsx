@@ -7,13 +7,15 @@ import { useTranslate } from "../../../shared/i18n/translation";
 import QueryScreen from "../../../shared/layout/QueryScreen";
 import QueryView from "../../../shared/layout/QueryView";
 import Screen from "../../../shared/layout/Screen";
-import { useScreenParams } from "../../../shared/registry/navigation";
+import { useAppNavigation, useScreenParams } from "../../../shared/registry/navigation";
 import { useHasAccess, useMembership } from "../../../shared/session/useMembership";
 import { useIsWideLayout } from "../../../shared/theme/theme";
 import Badge from "../../../shared/ui/Badge";
+import Button from "../../../shared/ui/Button";
 import Card from "../../../shared/ui/Card";
 import EmptyState from "../../../shared/ui/EmptyState";
 import WrapRow from "../../../shared/ui/WrapRow";
+import { usePendingAssignments } from "../api/useAssignments";
 import QuestionResultCard from "../components/results/QuestionResultCard";
 import ResponseRate from "../components/results/ResponseRate";
 import ResultActions from "../components/results/ResultActions";
@@ -23,6 +25,7 @@ import SurveyStatus from "../components/SurveyStatus";
 
 export default function SurveyResultsScreen(): ReactNode {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const { role } = useMembership();
   const isWide = useIsWideLayout();
   const canEdit = useHasAccess(surveyRoutes.updateSurvey.access);
@@ -35,6 +38,7 @@ export default function SurveyResultsScreen(): ReactNode {
     { keepsPreviousData: true }
   );
   const results = resultsQuery.data;
+  const canAnswer = usePendingAssignments().some(({ id, response }) => id === params.id && !response);
 
   return (
     <QueryScreen title={t("surveys.results.title")} query={surveyQuery}>
@@ -52,6 +56,13 @@ export default function SurveyResultsScreen(): ReactNode {
                   <SurveyStatus survey={survey} />
                   <Badge label={t(`surveys.audiences.${survey.audience}`)} />
                 </WrapRow>
+                {canAnswer && (
+                  <Button
+                    icon="rate-review"
+                    label={t("surveys.runner.open")}
+                    onPress={() => navigation.navigate("SurveyRunner", { surveyId: survey.id })}
+                  />
+                )}
                 {results && <ResponseRate results={results} />}
                 <ResultFilters survey={survey} filter={filter} onChange={setFilter} />
                 {canEdit && <SurveyAdminActions survey={survey} />}

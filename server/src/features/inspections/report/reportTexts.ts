@@ -55,7 +55,7 @@ export const reportTexts: Record<Language, ReportTexts> = {
     notApplicable: "N/A",
     signatures: "Firmas",
     inspectorSignature: "Inspector",
-    signOff: "Conformidad del cliente",
+    signOff: "Firma del cliente",
     unsigned: "Sin firmar",
     collectedBy: "Recogida por",
     generated: "Generado el"

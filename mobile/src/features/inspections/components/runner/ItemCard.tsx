@@ -9,6 +9,7 @@ import { useTranslate } from "../../../../shared/i18n/translation";
 import { cardShadow } from "../../../../shared/theme/theme";
 import { cardClass } from "../../../../shared/ui/Card";
 import IconButton from "../../../../shared/ui/IconButton";
+import IconTile from "../../../../shared/ui/IconTile";
 import Notice from "../../../../shared/ui/Notice";
 import Text from "../../../../shared/ui/Text";
 import CommentField from "./CommentField";
@@ -44,6 +45,7 @@ function ItemCard({
         <Text variant="strong" className="flex-1">
           {item.text}
         </Text>
+        {isDeficient && <IconTile icon="flag" tone="danger" />}
         {!showsDetails && (
           <IconButton
             icon="add-a-photo"

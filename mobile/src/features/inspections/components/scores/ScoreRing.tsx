@@ -17,6 +17,7 @@ interface ScoreRingProps extends PropsWithChildren {
 
 /** A percentage in a ring, with `children` at its right. */
 export default function ScoreRing({ pct, children }: ScoreRingProps): ReactNode {
+  const label = formatPct(pct);
   return (
     <View className="flex-row items-center gap-4">
       <View className="items-center justify-center">
@@ -29,8 +30,12 @@ export default function ScoreRing({ pct, children }: ScoreRingProps): ReactNode 
             transform={`rotate(-90 ${circle.cx} ${circle.cy})`}
           />
         </Svg>
-        <Text variant="subheading" className="absolute" maxFontSizeMultiplier={1.1}>
-          {formatPct(pct)}
+        <Text
+          variant={label.length > "100%".length ? "heading" : "subheading"}
+          className="absolute"
+          maxFontSizeMultiplier={1.1}
+        >
+          {label}
         </Text>
       </View>
       <View className="flex-1 gap-1">{children}</View>

@@ -22,8 +22,8 @@ export default function ResultFilters({ survey, filter, onChange }: ResultFilter
     <>
       {jobOptions.length > 1 && (
         <SelectField
-          label={t("surveys.job")}
-          options={[{ value: "", label: t("surveys.results.allJobs") }, ...jobOptions]}
+          label={t("site.jobLabel", { context: role })}
+          options={[{ value: "", label: t("surveys.results.allJobs", { context: role }) }, ...jobOptions]}
           value={filter.jobId ?? ""}
           onChange={(jobId) => onChange({ audience: filter.audience, ...(jobId !== "" && { jobId }) })}
         />
