@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from "react";
-import Button from "../../../shared/ui/Button";
+import { Pressable } from "react-native";
+import Icon from "../../../shared/ui/Icon";
 import OptionSheet from "../../../shared/ui/OptionSheet";
 import type { Option } from "../../../shared/ui/PillGroup";
+import Text from "../../../shared/ui/Text";
 
 interface FilterButtonProps<Value> {
   label: string;
@@ -21,16 +23,19 @@ export default function FilterButton<Value extends string>({
   onChange
 }: FilterButtonProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const color = value ? "accent-strong" : "muted";
   return (
     <>
-      <Button
-        size="small"
-        variant={value ? "soft" : "plain"}
-        icon="expand-more"
-        className="max-w-full"
-        label={options.find((option) => option.value === value)?.label ?? label}
+      <Pressable
+        role="button"
         onPress={() => setIsOpen(true)}
-      />
+        className={`min-h-target max-w-full flex-row items-center gap-0.5 rounded-full border pl-3.5 pr-2 active:opacity-70 ${value ? "border-accent bg-accent-soft" : "border-border bg-card"}`}
+      >
+        <Text variant="label" color={color} className="shrink">
+          {options.find((option) => option.value === value)?.label ?? label}
+        </Text>
+        <Icon name="expand-more" color={color} size={18} />
+      </Pressable>
       {isOpen && (
         <OptionSheet<Value | "">
           title={label}

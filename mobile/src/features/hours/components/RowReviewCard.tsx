@@ -44,7 +44,6 @@ export default function RowReviewCard({ day, row }: RowReviewProps): ReactNode {
         (exception) =>
           !isPunchFlag(exception) && <Text key={exception}>{t(`hours.exceptionHints.${exception}`)}</Text>
       )}
-      <RowEvidence day={day} row={row} />
       {gapText !== null && <Text variant="label">{gapText}</Text>}
       {row.kind === "entry" && row.paidUntil === null && (
         <Text variant="caption">{t("hours.review.openEntryHint")}</Text>
@@ -54,6 +53,7 @@ export default function RowReviewCard({ day, row }: RowReviewProps): ReactNode {
       ) : (
         <Text variant="caption">{t("hours.review.otherJobHint")}</Text>
       )}
+      <RowEvidence day={day} row={row} />
     </Card>
   );
 }

@@ -44,7 +44,7 @@ export default function TimekeepingFilters({
     .sort((left, right) => getCount(right) - getCount(left))
     .map((value) => ({ value, label: appendCount(describeException(value, t), getCount(value)) }));
   return (
-    <View className={isWide ? "flex-row flex-wrap justify-between gap-2" : "gap-1"}>
+    <View className={isWide ? "flex-row flex-wrap justify-between gap-2" : "gap-2"}>
       <PillGroup
         label={t("hours.timekeeping.show")}
         options={[
