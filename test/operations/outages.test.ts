@@ -125,7 +125,7 @@ test("writes that wait for a lock leave connections for a punch, and then all su
   expect((await Promise.all(writes)).map(({ status }) => status)).toEqual(Array(30).fill(201));
 });
 
-test("SIGTERM finishes the request in flight and then exits cleanly", async () => {
+test("SIGTERM, even when repeated, finishes the request in flight and then exits cleanly", async () => {
   await openSocket(server.url, admin);
   const lockClient = await database.pool.connect();
   await lockClient.query("begin; lock table punch_versions");
@@ -146,6 +146,7 @@ test("SIGTERM finishes the request in flight and then exits cleanly", async () =
         ),
     "the server to refuse new requests"
   );
+  server.process.kill("SIGTERM");
   lockClient.release(true);
   expect((await response).status).toBe(201);
   await exit;
