@@ -15,8 +15,6 @@ import { serveRealtime } from "./shared/realtime/serveRealtime";
 import { maintainQueueTask } from "./shared/tasks/maintainQueueTask";
 import { startWorker } from "./shared/tasks/startWorker";
 
-const apiResponseHeaders = { "cache-control": "no-store", "x-content-type-options": "nosniff" };
-
 /** Builds the API, the realtime socket and the task worker on a migrated database. Closing it also closes `dependencies`. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const { config, clock } = dependencies;
@@ -52,7 +50,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   app.register(async (api) => {
     api.addHook("onSend", (request, reply, _payload, done) => {
       reply.headers({
-        ...apiResponseHeaders,
+        "cache-control": "no-store",
+        "x-content-type-options": "nosniff",
         [serverTimeHeader]: clock.getInstant(),
         "x-request-id": request.id
       });
