@@ -2,6 +2,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createRequire } from "node:module";
+import { createServer } from "node:net";
 import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
 import { serverTimeHeader } from "@crewpost/core/api/realtime";
@@ -40,10 +41,21 @@ function getLanAddress(): string {
   );
 }
 
+async function assertPortAvailable(flagName: "api-port" | "app-port"): Promise<void> {
+  const listener = createServer().listen(Number(flags[flagName]), "localhost");
+  await once(listener, "listening").catch(({ code }) => {
+    throw new Error(
+      `Port ${flags[flagName]} is unavailable (${code}). Use npm run dev -- --${flagName} <port>`
+    );
+  });
+  await once(listener.close(), "close");
+}
+
 const hostname = flags.lan ? getLanAddress() : "localhost";
 const apiUrl = `http://${hostname}:${flags["api-port"]}`;
 const appUrl = `http://${hostname}:${flags["app-port"]}`;
 
+await Promise.all([assertPortAvailable("api-port"), assertPortAvailable("app-port")]).catch(exitWithMessage);
 await prepareDevDatabase(devDatabaseUrl, flags.reset).catch(exitWithMessage);
 
 const server = await startLocalServer({
