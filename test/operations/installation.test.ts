@@ -13,6 +13,8 @@ import { startMailInbox } from "@crewpost/dev/fakes/startMailInbox";
 import { startTcpProxy } from "@crewpost/dev/fakes/startTcpProxy";
 import { startServerProcess } from "@crewpost/dev/server/startServerProcess";
 import { migrationsDirectory } from "@crewpost/server/paths";
+import { createDatabase } from "@crewpost/server/shared/database/database";
+import { createLogger } from "@crewpost/server/shared/logging/createLogger";
 import { expect, onTestFinished, test } from "vitest";
 import { takeMail } from "../support/takeMail";
 
@@ -107,6 +109,14 @@ test.each([
   await expect(
     runCommand(process.execPath, ["--no-warnings", "--import", "tsx", "server/src/main.ts"], { env })
   ).rejects.toMatchObject({ code: 1, stderr: expect.stringMatching(expectedMessage) });
+});
+
+test("JIT is turned off without a start-up option, which PgBouncer refuses", async () => {
+  const { url, drop } = await createTemporaryDatabase();
+  const { pool } = createDatabase(url, createLogger("error"));
+  onTestFinished(() => pool.end().then(drop));
+  const { rows } = await pool.query("select setting, source from pg_settings where name = 'jit'");
+  expect(rows).toEqual([{ setting: "off", source: "session" }]);
 });
 
 test("the operator is told when the invitation cannot be sent", async () => {
