@@ -1,6 +1,6 @@
 import type { Interval } from "../schedule/shiftTimes";
 import { addDays } from "../time/dates";
-import { minuteMs } from "../time/durations";
+import { addMilliseconds, hourMs, minuteMs } from "../time/durations";
 import { getLocalDate, getLocalTime, resolveInstant } from "../time/zones";
 
 const travelAllowanceMs = 30 * minuteMs;
@@ -14,11 +14,18 @@ export function proposeReliefTime(shift: Interval, now: string, timeZone: string
   return getLocalTime(arrival < shift.end ? arrival : now, timeZone);
 }
 
-/** The first instant from the shift's start at which the job's wall clock shows `localTime`. */
-export function resolveReliefStart(shift: Interval, localTime: string, timeZone: string): string {
+/** The instant of `localTime` during the shift. A time that repeats when clocks go back is its next occurrence. */
+export function resolveReliefStart(
+  shift: Interval,
+  localTime: string,
+  now: string,
+  timeZone: string
+): string {
   const date = getLocalDate(shift.start, timeZone);
   const isNextDay = localTime < getLocalTime(shift.start, timeZone);
-  return resolveInstant(isNextDay ? addDays(date, 1) : date, localTime, timeZone);
+  const start = resolveInstant(isNextDay ? addDays(date, 1) : date, localTime, timeZone);
+  const repeatedStart = addMilliseconds(start, hourMs);
+  return start < now && getLocalTime(repeatedStart, timeZone) === localTime ? repeatedStart : start;
 }
 
 export function isValidReliefStart(shift: Interval, start: string): boolean {

@@ -30,7 +30,7 @@ export default function ReliefForm({ shift, now }: ReliefFormProps): ReactNode {
     schema: reliefFormSchema,
     defaultValues: { id: generateId(), employeeId: "", start: proposeReliefTime(shift, now, shift.timezone) },
     async onSubmit(values) {
-      const body = { ...values, start: resolveReliefStart(shift, values.start, shift.timezone) };
+      const body = { ...values, start: resolveReliefStart(shift, values.start, now, shift.timezone) };
       await sendWrite(replacementRoutes.createReliefShift, { params: { id: shift.id }, body });
       finishEditing(t("replacements.relief.saved"));
     }
