@@ -283,6 +283,22 @@ describe("schedules", () => {
     ]);
   });
 
+  test("change a weekly shift that was reassigned from a later date only from that date", async () => {
+    const { id } = (await listMariasShifts())[2];
+    const employeeId = (await findPerson("teresa")).id;
+    await admin.call(scheduleRoutes.updateFollowingShifts, {
+      params: { id },
+      body: { employeeId, weekdays: [1, 2, 3, 4, 5], startTime: "22:00", endTime: "06:00" }
+    });
+    const content = "job_number,employee_number,days,start,end\n0101,0107,Mon-Fri,21:00,06:00";
+    expect(listChanges(await sendImport(admin, "schedules", content))).toEqual(["update start"]);
+    expect(await listShiftsThroughSunday()).toEqual([
+      "13T04:00 13T12:00",
+      "14T04:00 14T12:00",
+      "17T15:30 17T19:00"
+    ]);
+  });
+
   test("with other days or times change the existing weekly shift", async () => {
     const content = readSample("schedules").replace("Mon-Fri,22:00,06:00", "Wed/Sat,9 PM,6 AM");
     expect(listChanges(await sendImport(admin, "schedules", content))).toEqual([

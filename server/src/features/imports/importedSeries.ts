@@ -48,11 +48,16 @@ function buildSeriesUpdates(updates: readonly ImportedSeries[], now: string): Se
 
 /** The series that still have a shift which a change to them would affect. */
 export function listRunningSeries({ db, member, now }: MemberContext): Promise<ImportedSeries[]> {
+  // A series can have been reassigned from a future date, and the shifts before it are not the row's to change.
+  const assignedFrom = sql<string>`greatest(start_date, (
+    select max(series_date) + 1 from shifts
+    where series_id = shift_series.id and series_date >= ${now}::date - 1 and not is_detached
+      and employee_id is distinct from shift_series.employee_id))`;
   return db
     .selectFrom("shiftSeries")
     .innerJoin("jobs", "jobs.id", "shiftSeries.jobId")
     .select(["shiftSeries.id", "jobId", "employeeId", "timezone"])
-    .select(["weekdays", "startTime", "endTime", "startDate", "endDate"])
+    .select(["weekdays", "startTime", "endTime", assignedFrom.as("startDate"), "endDate"])
     .where("shiftSeries.orgId", "=", member.orgId)
     .where(
       sql<boolean>`exists (select from shifts where series_id = shift_series.id and start_at > ${now} and not is_detached)`
