@@ -4,7 +4,7 @@ import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { DB } from "../../shared/database/schema.generated";
 import type { MemberContext } from "../../shared/http/bindRoute";
-import { defineTask, enqueueTasks } from "../../shared/tasks/defineTask";
+import { bulkTaskPriority, defineTask, enqueueTasks } from "../../shared/tasks/defineTask";
 import { createMailChallenge } from "../accounts/mailChallenges";
 
 function buildInvitationMail(
@@ -25,8 +25,7 @@ function buildInvitationMail(
 
 export const sendInvitationTask = defineTask<{ membershipId: string }>({
   name: "sendInvitation",
-  // An import's invitations must not delay sign-in codes and alerts.
-  priority: 10,
+  priority: bulkTaskPriority,
   async run(dependencies, { membershipId }) {
     const invitee = await dependencies.database.db
       .selectFrom("memberships")

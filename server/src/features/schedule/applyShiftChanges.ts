@@ -2,6 +2,7 @@ import { ownShiftTopic, shiftTopic } from "@crewpost/core/schedule/routes";
 import { isWithinShiftScope } from "@crewpost/core/schedule/shiftMatching";
 import type { MemberContext } from "../../shared/http/bindRoute";
 import { revalidateMemberSockets } from "../../shared/realtime/revalidateMemberSockets";
+import { bulkTaskPriority } from "../../shared/tasks/defineTask";
 import { notifyShiftChanges } from "./notifyShiftChanges";
 import { enqueuePunchRematch, rematchStoredPunches } from "./rematchStoredPunches";
 import { requireNoOverlap } from "./shiftOverlaps";
@@ -47,7 +48,7 @@ export async function applyShiftChanges(
     changes.flatMap(({ previous, current }) => (previous ? [] : [current]))
   );
   if (edits.length > 0) await context.emitEvent("shiftsChanged", { changes: edits });
-  await notifyShiftChanges(context, changes);
+  await notifyShiftChanges(context, changes, isImport ? bulkTaskPriority : undefined);
 
   const versions = listShiftVersions(changes);
   const scopeShifts = versions.filter((shift) => isWithinShiftScope(shift, now));

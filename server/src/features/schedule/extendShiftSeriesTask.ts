@@ -65,13 +65,11 @@ async function extendSeriesBatch(db: Db, orgId: string, now: string): Promise<St
 export const extendShiftSeriesTask = defineTask({
   name: "extendShiftSeries",
   schedule: "7 * * * *",
-  async run({ database: { db }, clock, eventBus }) {
+  async run({ database: { db, runTransaction }, clock, eventBus }) {
     const now = clock.getInstant();
     for (const { orgId } of await selectDueSeries(db, now).select("shiftSeries.orgId").distinct().execute()) {
       for (;;) {
-        const shifts = await db
-          .transaction()
-          .execute((transaction) => extendSeriesBatch(transaction, orgId, now));
+        const shifts = await runTransaction((transaction) => extendSeriesBatch(transaction, orgId, now));
         if (!shifts) break;
         for (const jobId of new Set(shifts.map((shift) => shift.jobId)))
           eventBus.publish(createChangeMessage(orgId, shiftTopic, { jobId }));

@@ -68,7 +68,8 @@ function buildText(
  */
 export async function notifyShiftChanges(
   context: MemberContext,
-  changes: readonly ShiftChange[]
+  changes: readonly ShiftChange[],
+  priority?: number
 ): Promise<void> {
   const { db, member, now } = context;
   const uninvitedMembers = await selectUninvitedMembers(context)
@@ -106,5 +107,5 @@ export async function notifyShiftChanges(
       params: { weekStart: getWeekStart(date, member.organisation.workweekStartDay) }
     };
   });
-  await enqueueNotifications(context, notifications);
+  await enqueueNotifications(context, notifications, priority);
 }

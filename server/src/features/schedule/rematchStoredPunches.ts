@@ -99,10 +99,8 @@ export const rematchPunchesTask = defineTask<{
   lateThresholdMinutes: number;
 }>({
   name: "rematchPunches",
-  async run({ database: { db }, eventBus }, { orgId, shifts, lateThresholdMinutes }) {
-    const punches = await db
-      .transaction()
-      .execute((transaction) => updatePunchMatches(transaction, shifts, lateThresholdMinutes));
+  async run({ database: { runTransaction }, eventBus }, { orgId, shifts, lateThresholdMinutes }) {
+    const punches = await runTransaction((db) => updatePunchMatches(db, shifts, lateThresholdMinutes));
     publishPunchChanges(punches, (topic, audience) =>
       eventBus.publish(createChangeMessage(orgId, topic, audience))
     );
