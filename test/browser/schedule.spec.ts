@@ -80,6 +80,55 @@ test("on the week grid a series is added, reassigned from one shift on, and ende
   expect(await listWeek(crew, "2027-01-25")).toEqual([]);
 });
 
+test("the grid of an empty week has a row for each of the job's staff", async ({ crew, openApp }) => {
+  await crew.createEmployee("Cara Diaz", { jobIds: [] });
+  const { page } = await openApp({
+    actor: crew.admin,
+    startTime,
+    path: "schedule/job",
+    viewport: { width: 1280, height: 800 }
+  });
+  await expect(getText(page, "Ana Ruiz")).toBeVisible();
+  await expect(getText(page, "Cara Diaz")).toBeHidden();
+  await getButton(page, "Add shift: Ben Cole, Fri, Jan 15").click();
+  await fillFields(page, { Date: "2027-03-13", Start: "22:00", End: "06:00" });
+  await expect(getText(page, "7 h · Ends the next day")).toBeVisible();
+  await getButton(page, "Save").click();
+  await expect(getButton(page, /^Ben Cole, Sat, Mar 13/)).toBeVisible();
+});
+
+test("the shift form offers Retry instead of an empty picker when the staff cannot be loaded", async ({
+  crew,
+  openApp
+}) => {
+  const { page } = await openApp({ actor: crew.supervisor, startTime, path: "schedule/job" });
+  await page.route(/staff-options/, (route) =>
+    route.fulfill({ status: 500, json: { code: "internal_error", message: "" } })
+  );
+  await getButton(page, "Add shift").click();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await page.unroute(/staff-options/);
+  await getButton(page, "Retry").click();
+  await selectOption(page, "Employee", "Ana Ruiz");
+  await expect(getButton(page, "Save")).toBeVisible();
+});
+
+test("on a phone the week opens at the day of the night shift in progress", async ({
+  server,
+  crew,
+  openApp
+}) => {
+  await crew.createShift(crew.ben, "09:00", "17:00");
+  await crew.createShift(crew.ana, "22:00", "06:00", { dayOfMonth: 13 });
+  const now = buildInstant("01:00", 14);
+  server.clock.setInstant(now);
+  const { page } = await openApp({ actor: crew.supervisor, startTime: now, path: "schedule/job" });
+  await expect(getText(page, "Ana Ruiz")).toBeVisible();
+  await expect(getText(page, "Ben Cole")).toBeHidden();
+  await getButton(page, "Show earlier days").click();
+  await expect(getText(page, "Ben Cole")).toBeVisible();
+});
+
 test("an employee reads this and next week offline without having opened them, and is reminded", async ({
   crew,
   openApp

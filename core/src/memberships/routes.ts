@@ -3,7 +3,7 @@ import { allowAdmins, allowStaff, roles } from "../api/access";
 import { createPageSchema, pageQuerySchema } from "../api/list";
 import { defineRoute, type Topic } from "../api/route";
 import { organisationTopic } from "../organisations/routes";
-import { createTextSchema, queryFlagSchema } from "../values/fields";
+import { createTextSchema, idSchema, queryFlagSchema } from "../values/fields";
 import {
   membershipFieldsSchema,
   membershipInputSchema,
@@ -52,9 +52,9 @@ export const membershipRoutes = {
   listStaffOptions: defineRoute({
     method: "GET",
     path: "/staff-options",
-    summary: "Lists the names of the active staff in the caller's scope, for pickers",
+    summary: "Lists the names of the active staff in the caller's scope, or of those assigned to one job",
     access: peopleManagerAccess,
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({ jobId: idSchema.optional() }),
     response: createPageSchema(staffOptionSchema),
     topics: [membershipTopic]
   }),

@@ -33,11 +33,13 @@ export function sumDurationSeconds(intervals: readonly Interval[]): number {
   return intervals.reduce((sum, { start, end }) => sum + getElapsedMs(start, end), 0) / 1000;
 }
 
+export interface ScheduleDay {
+  date: string;
+  shifts: ShiftSummary[];
+}
+
 /** The seven days from `weekStart`, each with the shifts that start on it in their job's zone. */
-export function groupShiftsByDay(
-  shifts: readonly ShiftSummary[],
-  weekStart: string
-): { date: string; shifts: ShiftSummary[] }[] {
+export function groupShiftsByDay(shifts: readonly ShiftSummary[], weekStart: string): ScheduleDay[] {
   return Array.from({ length: 7 }, (_value, index) => {
     const date = addDays(weekStart, index);
     return { date, shifts: shifts.filter(({ start, timezone }) => getLocalDate(start, timezone) === date) };

@@ -15,6 +15,10 @@ export default [
     actor: admin,
     body: { ...person, id: randomUUID(), email: "ana@example.com", jobIds: [job.id] }
   })),
+  defineAccessCase(membershipRoutes.listStaffOptions, ({ supervisor, job }) => ({
+    actor: supervisor,
+    query: { jobId: job.id }
+  })),
   defineAccessCase(membershipRoutes.getMembership, ({ admin, employee }) => ({
     actor: admin,
     params: { id: employee.id }

@@ -2,7 +2,8 @@ import { HttpError } from "@crewpost/core/api/errors";
 import { membershipRoutes, membershipTopic } from "@crewpost/core/memberships/routes";
 import type { Membership } from "@crewpost/core/memberships/schemas";
 import { recordAuditEvents } from "../../shared/audit/recordAuditEvents";
-import { matchesPeopleScope } from "../../shared/authorization/scope";
+import { getJobInScope, matchesPeopleScope } from "../../shared/authorization/scope";
+import { selectJobMemberIds } from "../../shared/authorization/selectJobMemberIds";
 import { fetchPage } from "../../shared/database/fetchPage";
 import type { ServerFeature } from "../../shared/feature";
 import { bindRoute, type MemberContext } from "../../shared/http/bindRoute";
@@ -45,14 +46,18 @@ export const membershipsFeature: ServerFeature = {
       listMemberships(db, member.orgId, query)
     ),
 
-    bindRoute(membershipRoutes.listStaffOptions, ({ db, member, query }) => {
-      const staff = db
+    bindRoute(membershipRoutes.listStaffOptions, async ({ db, member, query: { jobId, ...pageQuery } }) => {
+      let staff = db
         .selectFrom("memberships")
         .select(["id", "name", "role", "employeeNumber"])
         .where(matchesPeopleScope(member, "memberships", "id"))
         .where("role", "<>", "customer")
         .where("active", "=", true);
-      return fetchPage(staff, query, ["sortName", "id"]);
+      if (jobId) {
+        await getJobInScope(db, member, jobId);
+        staff = staff.where("id", "in", selectJobMemberIds([jobId]));
+      }
+      return fetchPage(staff, pageQuery, ["sortName", "id"]);
     }),
 
     bindRoute(membershipRoutes.getMembership, ({ db, member, params }) =>

@@ -20,7 +20,7 @@ export default function NoJobsScreen({ query }: NoJobsScreenProps): ReactNode {
   const navigation = useAppNavigation();
   const canAddJob = useHasAccess(jobRoutes.createJob.access);
   return (
-    <Screen title={t("schedule.title")}>
+    <Screen isWide title={t("schedule.title")}>
       <QueryView query={query}>
         {() => (
           <EmptyState

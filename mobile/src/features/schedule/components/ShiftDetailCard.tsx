@@ -1,7 +1,7 @@
 import type { ShiftDetail } from "@crewpost/core/schedule/schemas";
 import { getLocalDate } from "@crewpost/core/time/zones";
 import type { ReactNode } from "react";
-import { formatDate, formatTimeRange, formatWeekday, joinDetails } from "../../../shared/i18n/format";
+import { formatDate, formatTimeRange, joinDetails } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import Slot from "../../../shared/registry/Slot";
 import type { Tone } from "../../../shared/theme/theme";
@@ -10,6 +10,7 @@ import Card from "../../../shared/ui/Card";
 import ListRow from "../../../shared/ui/ListRow";
 import Notice from "../../../shared/ui/Notice";
 import { formatTotalHours } from "../i18n/describeShift";
+import { formatWeekdays } from "../i18n/formatWeekdays";
 
 const statusTones: Record<ShiftDetail["status"], Tone> = {
   scheduled: "neutral",
@@ -46,10 +47,7 @@ export default function ShiftDetailCard({ shift }: ShiftDetailCardProps): ReactN
               ? t("schedule.repeatsUntil", { date: formatDate(series.endDate, "year") })
               : t("schedule.repeats")
           }
-          subtitle={[...series.weekdays]
-            .sort()
-            .map((weekday) => formatWeekday(weekday, "short"))
-            .join(", ")}
+          subtitle={formatWeekdays(series.weekdays)}
         />
       )}
       {reliefName === null ? (

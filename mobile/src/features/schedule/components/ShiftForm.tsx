@@ -1,6 +1,8 @@
 import type { ShiftDetail } from "@crewpost/core/schedule/schemas";
-import { isOvernight } from "@crewpost/core/schedule/shiftTimes";
+import { isOvernight, resolveShiftInterval } from "@crewpost/core/schedule/shiftTimes";
 import { getWeekday } from "@crewpost/core/time/dates";
+import { getLocalDate } from "@crewpost/core/time/zones";
+import { dateSchema } from "@crewpost/core/values/fields";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -10,19 +12,22 @@ import DateTimeField from "../../../shared/forms/DateTimeField";
 import FormField from "../../../shared/forms/FormField";
 import FormScreen from "../../../shared/forms/FormScreen";
 import SelectField from "../../../shared/forms/SelectField";
+import { formatDate, joinDetails } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
 import Card from "../../../shared/ui/Card";
 import Notice from "../../../shared/ui/Notice";
 import { useStaffOptions } from "../../memberships/api/useStaffOptions";
 import { type ShiftDraft, useShiftForm } from "../api/useShiftForm";
+import { formatTotalHours } from "../i18n/describeShift";
 import ChangeScopePicker from "./ChangeScopePicker";
 import WeekdayField from "./WeekdayField";
 
 interface ShiftFormProps {
+  title: string;
   source: ShiftDetail | ShiftDraft;
 }
 
-export default function ShiftForm({ source }: ShiftFormProps): ReactNode {
+export default function ShiftForm({ title, source }: ShiftFormProps): ReactNode {
   const t = useTranslate();
   const now = useNow();
   const form = useShiftForm(source);
@@ -41,11 +46,21 @@ export default function ShiftForm({ source }: ShiftFormProps): ReactNode {
     if (!shift && date) form.setValue("weekdays", [getWeekday(date)]);
   }
 
+  /** Shows a mistaken AM or PM before it is saved. */
+  function describeDuration(): string | undefined {
+    if (!startTime || !endTime || !dateSchema.safeParse(date).success) return undefined;
+    const times = { startTime, endTime };
+    return joinDetails(
+      formatTotalHours([resolveShiftInterval(date, times, source.timezone)]),
+      isOvernight(times) && t("schedule.form.nextDay")
+    );
+  }
+
   return (
     <FormScreen
       form={form}
-      title={t(shift ? "schedule.editShift" : "schedule.addShift")}
-      subtitle={source.jobName}
+      title={title}
+      subtitle={joinDetails(shift && formatDate(getLocalDate(shift.start, shift.timezone)), source.jobName)}
     >
       {shift && shift.start <= now && <Notice tone="warning" text={t("schedule.form.startedHint")} />}
       {shift?.series && (
@@ -89,11 +104,7 @@ export default function ShiftForm({ source }: ShiftFormProps): ReactNode {
               component={DateTimeField}
               mode="time"
               label={t("schedule.form.end")}
-              hint={
-                startTime && endTime && isOvernight({ startTime, endTime })
-                  ? t("schedule.form.nextDay")
-                  : undefined
-              }
+              hint={describeDuration()}
             />
           </View>
         </View>

@@ -1,5 +1,5 @@
 import type { ShiftSummary } from "@crewpost/core/schedule/schemas";
-import { groupShiftsByDay } from "@crewpost/core/schedule/shiftTimes";
+import type { ScheduleDay } from "@crewpost/core/schedule/shiftTimes";
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 import Card from "../../../shared/ui/Card";
@@ -7,25 +7,19 @@ import Text from "../../../shared/ui/Text";
 import DateTile from "./DateTile";
 
 interface WeekAgendaProps {
-  weekStart: string;
-  shifts: readonly ShiftSummary[];
+  days: readonly ScheduleDay[];
   emptyDayText: string;
   renderShift(shift: ShiftSummary): ReactNode;
 }
 
-/** A week as seven rows, for a phone. */
-export default function WeekAgenda({
-  weekStart,
-  shifts,
-  emptyDayText,
-  renderShift
-}: WeekAgendaProps): ReactNode {
+/** A week as one row a day, for a phone. */
+export default function WeekAgenda({ days, emptyDayText, renderShift }: WeekAgendaProps): ReactNode {
   return (
     <Card>
-      {groupShiftsByDay(shifts, weekStart).map((day) => (
+      {days.map((day, index) => (
         <View
           key={day.date}
-          className={`flex-row items-start gap-3 ${day.date === weekStart ? "" : "border-t border-hairline pt-3"}`}
+          className={`flex-row items-start gap-3 ${index === 0 ? "" : "border-t border-hairline pt-3"}`}
         >
           <DateTile date={day.date} />
           <View className="min-h-target flex-1 justify-center gap-2">

@@ -10,6 +10,7 @@ export const en = {
   shiftCount_one: "{{count}} shift",
   shiftCount_other: "{{count}} shifts",
   noShifts: "No shifts",
+  showPastDays: "Show earlier days",
   emptyWeek: "No shifts this week",
   emptyWeekHint: "Add a shift once, or let it repeat every week.",
   otherWeekHint: "Use the arrows to see another week.",

@@ -1,3 +1,4 @@
+import { membershipRoutes } from "@crewpost/core/memberships/routes";
 import { scheduleRoutes } from "@crewpost/core/schedule/routes";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -16,9 +17,8 @@ import EmptyState from "../../../shared/ui/EmptyState";
 import WeekPicker from "../../../shared/ui/WeekPicker";
 import { useJobOptions } from "../../jobs/api/useJobOptions";
 import HorizonNotice from "../components/HorizonNotice";
-import JobShiftRow from "../components/JobShiftRow";
+import JobWeekAgenda from "../components/JobWeekAgenda";
 import NoJobsScreen from "../components/NoJobsScreen";
-import WeekAgenda from "../components/WeekAgenda";
 import WeekGrid from "../components/WeekGrid";
 import { describeWeek } from "../i18n/describeShift";
 
@@ -32,6 +32,8 @@ export default function JobScheduleScreen(): ReactNode {
   const [weekStart, setWeekStart] = useSelectedWeek();
   const isCurrentWeek = weekStart === useCurrentWeekStart();
   const query = useCompleteList(scheduleRoutes.listShifts, jobId ? { query: { jobId, weekStart } } : null);
+  const staffInput = jobId && canEdit && isWide ? { query: { jobId } } : null;
+  const staff = useCompleteList(membershipRoutes.listStaffOptions, staffInput).data?.items ?? [];
   if (!jobId) return <NoJobsScreen query={jobs.query} />;
 
   const addShift = (cell: { date?: string; employeeId?: string }): void =>
@@ -67,7 +69,7 @@ export default function JobScheduleScreen(): ReactNode {
       <HorizonNotice weekStart={weekStart} />
       <QueryView query={query}>
         {({ items }) => {
-          if (items.length === 0)
+          if (items.length === 0 && staff.length === 0)
             return (
               <EmptyState
                 icon="calendar-month"
@@ -76,14 +78,14 @@ export default function JobScheduleScreen(): ReactNode {
               />
             );
           return isWide ? (
-            <WeekGrid weekStart={weekStart} shifts={items} onAdd={canEdit ? addShift : undefined} />
-          ) : (
-            <WeekAgenda
+            <WeekGrid
               weekStart={weekStart}
               shifts={items}
-              emptyDayText={t("schedule.noShifts")}
-              renderShift={(shift) => <JobShiftRow shift={shift} />}
+              staff={staff}
+              onAdd={canEdit ? addShift : undefined}
             />
+          ) : (
+            <JobWeekAgenda weekStart={weekStart} shifts={items} />
           );
         }}
       </QueryView>

@@ -1,3 +1,4 @@
+import { groupShiftsByDay } from "@crewpost/core/schedule/shiftTimes";
 import type { ReactNode } from "react";
 import { formatTimeRange } from "../../../shared/i18n/format";
 import { useTranslate } from "../../../shared/i18n/translation";
@@ -24,8 +25,7 @@ export default function OwnScheduleScreen(): ReactNode {
       <QueryView query={query}>
         {({ items }) => (
           <WeekAgenda
-            weekStart={weekStart}
-            shifts={items}
+            days={groupShiftsByDay(items, weekStart)}
             emptyDayText={t("schedule.own.dayOff")}
             renderShift={({ start, end, timezone, jobName, jobAddress }) => (
               <ListRow

@@ -1,11 +1,14 @@
+import { membershipRoutes } from "@crewpost/core/memberships/routes";
 import { scheduleRoutes } from "@crewpost/core/schedule/routes";
+import type { ShiftDetail } from "@crewpost/core/schedule/schemas";
 import type { ReactNode } from "react";
-import { useApiQuery } from "../../../shared/api/useApiQuery";
+import { useApiQuery, useCompleteList } from "../../../shared/api/useApiQuery";
 import { useTranslate } from "../../../shared/i18n/translation";
 import QueryScreen from "../../../shared/layout/QueryScreen";
 import { useScreenParams } from "../../../shared/registry/navigation";
 import { useToday } from "../../../shared/session/useCurrentWeekStart";
 import { useJobOptions } from "../../jobs/api/useJobOptions";
+import type { ShiftDraft } from "../api/useShiftForm";
 import NoJobsScreen from "../components/NoJobsScreen";
 import ShiftForm from "../components/ShiftForm";
 
@@ -17,16 +20,21 @@ export default function ShiftEditorScreen(): ReactNode {
   const query = useApiQuery(scheduleRoutes.getShift, shiftId ? { params: { id: shiftId } } : null, {
     requiresFreshData: true
   });
+  const staffQuery = useCompleteList(membershipRoutes.listStaffOptions, { query: {} });
+  const title = t(shiftId ? "schedule.editShift" : "schedule.addShift");
+  const renderForm = (source: ShiftDetail | ShiftDraft): ReactNode => (
+    <QueryScreen title={title} query={staffQuery}>
+      {() => <ShiftForm title={title} source={source} />}
+    </QueryScreen>
+  );
   if (shiftId) {
     return (
-      <QueryScreen title={t("schedule.editShift")} query={query}>
-        {(shift) => <ShiftForm source={shift} />}
+      <QueryScreen title={title} query={query}>
+        {renderForm}
       </QueryScreen>
     );
   }
   const job = jobs.options.find(({ id }) => id === (jobId ?? id));
   if (!job) return <NoJobsScreen query={jobs.query} />;
-  return (
-    <ShiftForm source={{ jobId: job.id, jobName: job.name, timezone: job.timezone, date, employeeId }} />
-  );
+  return renderForm({ jobId: job.id, jobName: job.name, timezone: job.timezone, date, employeeId });
 }
