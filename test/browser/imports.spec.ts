@@ -35,18 +35,19 @@ test("the checklist leads an admin from an empty organisation through imports an
   await getButton(page, "Next: People").click();
   await chooseCsv(page, readSample("people"));
   await getButton(page, "Import 4 rows").click();
-  await getButton(page, "Send invitations").click();
-  await getButton(page, "Send").click();
-  await takeMail(server.inbox, "priya@example.com", /invited you/);
+  await expect(getText(page, "4 people have not been invited")).toBeVisible();
 
   await getButton(page, "Next: Schedules").click();
   await chooseCsv(page, readSample("schedules"));
-  await expect(getText(page, /Peña Plaza\s+Mon, Tue, Wed, Thu, Fri\s+10:00\sPM – 6:00\sAM/)).toBeVisible();
+  await expect(getText(page, /Peña Plaza\s*Mon, Tue, Wed, Thu, Fri\s*10:00\sPM – 6:00\sAM/)).toBeVisible();
   await getButton(page, "Import 3 rows").click();
   await expect(getText(page, "Import complete")).toBeVisible();
 
   await getButton(page, "Back").click();
   await expect(getText(page, "4 of 5 steps done")).toBeVisible();
+  await getButton(page, "Send invitations").click();
+  await getButton(page, "Send").click();
+  await takeMail(server.inbox, "priya@example.com", /invited you/);
   await getButton(page, /Make an inspection template/).click();
   await getButton(page, "New template").click();
   await getButton(page, /Janitorial checklist/).click();

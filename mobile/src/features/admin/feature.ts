@@ -1,7 +1,7 @@
 import { allowAdmins } from "@crewpost/core/api/access";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineSection } from "../../shared/registry/sections";
-import SetupChecklist from "./components/SetupChecklist";
+import TodaySetupCards from "./components/TodaySetupCards";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
 import AdminScreen from "./screens/AdminScreen";
@@ -15,5 +15,5 @@ declare module "../../shared/i18n/translation" {
 export const adminFeature: AppFeature = {
   translations: { admin: { en, es } },
   tabs: [{ key: "Admin", access: allowAdmins(), component: AdminScreen }],
-  sections: [defineSection("todayAlerts", { order: 20, access: allowAdmins(), component: SetupChecklist })]
+  sections: [defineSection("todayAlerts", { order: 20, access: allowAdmins(), component: TodaySetupCards })]
 };

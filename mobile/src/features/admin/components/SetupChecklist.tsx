@@ -1,7 +1,7 @@
 import { adminRoutes, type SetupStep } from "@crewpost/core/admin/routes";
 import type { ImportKind } from "@crewpost/core/imports/schemas";
 import { scheduleRoutes } from "@crewpost/core/schedule/routes";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useApiQuery } from "../../../shared/api/useApiQuery";
 import { useTranslate } from "../../../shared/i18n/translation";
 import { defineDraft, useDraft } from "../../../shared/offline/useDraft";
@@ -24,8 +24,8 @@ const allSteps = [
 
 const dismissalDraft = defineDraft<boolean>("setupChecklist", 1);
 
-/** Lists the set-up steps that remain, until there are none or the admin hides it on this device. */
-export default function SetupChecklist(): ReactNode {
+/** Shows the remaining set-up steps and `children`, until there are none or the admin hides it on this device. */
+export default function SetupChecklist({ children }: PropsWithChildren): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const canSchedule = useHasAccess(scheduleRoutes.createShift.access);
@@ -40,34 +40,41 @@ export default function SetupChecklist(): ReactNode {
   const doneCount = steps.length - remainingSteps.length;
   const progressText = t("admin.setup.progress", { doneCount, stepCount: steps.length });
   return (
-    <Card
-      isLead
-      title={t("admin.setup.title")}
-      subtitle={progressText}
-      accessory={
-        progress?.person && (
-          <IconButton icon="close" label={t("admin.setup.hide")} onPress={() => void setIsDismissed(true)} />
-        )
-      }
-    >
-      <ProgressBar label={progressText} fraction={doneCount / steps.length} />
-      {remainingSteps.map(({ key, icon, screen }) => (
-        <ListRow
-          key={key}
-          isPlain
-          icon={icon}
-          title={t(`admin.setup.${key}`)}
-          subtitle={t(`admin.setup.${key}Hint`)}
-          onPress={() => navigation.navigate(screen)}
-        />
-      ))}
-      {importKind && (
-        <Button
-          icon="upload-file"
-          label={t(`admin.setup.imports.${importKind}`)}
-          onPress={() => navigation.navigate("Import", { kind: importKind })}
-        />
-      )}
-    </Card>
+    <>
+      <Card
+        isLead
+        title={t("admin.setup.title")}
+        subtitle={progressText}
+        accessory={
+          progress?.person && (
+            <IconButton
+              icon="close"
+              label={t("admin.setup.hide")}
+              onPress={() => void setIsDismissed(true)}
+            />
+          )
+        }
+      >
+        <ProgressBar label={progressText} fraction={doneCount / steps.length} />
+        {importKind && (
+          <Button
+            icon="upload-file"
+            label={t(`admin.setup.imports.${importKind}`)}
+            onPress={() => navigation.navigate("Import", { kind: importKind })}
+          />
+        )}
+        {remainingSteps.map(({ key, icon, screen }) => (
+          <ListRow
+            key={key}
+            isPlain
+            icon={icon}
+            title={t(`admin.setup.${key}`)}
+            subtitle={t(`admin.setup.${key}Hint`)}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
+      </Card>
+      {children}
+    </>
   );
 }

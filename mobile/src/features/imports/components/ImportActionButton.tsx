@@ -1,5 +1,6 @@
 import { getRowOutcome, type ImportKind } from "@crewpost/core/imports/schemas";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useTranslate } from "../../../shared/i18n/translation";
 import { useAppNavigation } from "../../../shared/registry/navigation";
 import Button from "../../../shared/ui/Button";
@@ -22,16 +23,16 @@ export default function ImportActionButton({
   const { state, isPreviewing, isImporting, chooseFile, confirmImport } = spreadsheetImport;
   if (state.step === "imported") {
     return (
-      <>
+      <View className="flex-row gap-2">
+        <Button variant="soft" className="grow" label={t("common.done")} onPress={navigation.goBack} />
         {nextKind && (
           <Button
-            variant="soft"
+            className="shrink grow-[2]"
             label={t("imports.next", { kind: t(`imports.kinds.${nextKind}.name`) })}
             onPress={() => onKindChange(nextKind)}
           />
         )}
-        <Button variant={nextKind ? "plain" : "soft"} label={t("common.done")} onPress={navigation.goBack} />
-      </>
+      </View>
     );
   }
 

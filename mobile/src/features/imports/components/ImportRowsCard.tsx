@@ -1,13 +1,9 @@
 import { getRowOutcome, type ImportKind, type ImportRow } from "@crewpost/core/imports/schemas";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useTranslate } from "../../../shared/i18n/translation";
-import Badge from "../../../shared/ui/Badge";
 import Card from "../../../shared/ui/Card";
 import IncrementalList from "../../../shared/ui/IncrementalList";
-import ListRow from "../../../shared/ui/ListRow";
-import Text from "../../../shared/ui/Text";
-import { describeImportRow } from "../i18n/describeImportRow";
+import ImportRowItem from "./ImportRowItem";
 
 interface ImportRowsCardProps {
   kind: ImportKind;
@@ -26,31 +22,7 @@ export default function ImportRowsCard({ kind, rows }: ImportRowsCardProps): Rea
     <Card title={t("imports.rowsTitle")}>
       <IncrementalList
         items={listedRows}
-        renderItem={({ rowNumber, importAction, parsedValues, changedColumns, isInactive }) => (
-          <View key={rowNumber} className="border-t border-hairline pt-3">
-            <ListRow
-              isPlain
-              {...describeImportRow(kind, parsedValues)}
-              accessory={
-                <Text variant="caption" className="self-start">
-                  {t("imports.row", { rowNumber })}
-                </Text>
-              }
-            >
-              {importAction === "create" && <Badge tone="success" icon="add" label={t("imports.newRow")} />}
-              {changedColumns.length > 0 && (
-                <Badge
-                  tone="warning"
-                  icon="edit"
-                  label={t("imports.changedColumns", { list: changedColumns.join(", ") })}
-                />
-              )}
-              {isInactive && (
-                <Badge label={t(kind === "jobs" ? "imports.staysArchived" : "imports.staysDeactivated")} />
-              )}
-            </ListRow>
-          </View>
-        )}
+        renderItem={(row) => <ImportRowItem key={row.rowNumber} kind={kind} row={row} />}
       />
     </Card>
   );

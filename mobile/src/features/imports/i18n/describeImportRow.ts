@@ -5,10 +5,10 @@ import {
   formatLocalTime,
   formatMoney,
   formatPhone,
-  formatWeekday,
   joinDetails
 } from "../../../shared/i18n/format";
 import { translateText } from "../../../shared/i18n/translation";
+import { formatWeekdays } from "../../schedule/i18n/formatWeekdays";
 
 type ScheduleValues = { days: number[] } & Record<"start" | "end" | "jobName" | "employeeName", string>;
 
@@ -18,27 +18,25 @@ const rowFormatters = {
     job.name,
     joinDetails(`#${job.jobNumber}`, job.customer),
     job.address,
-    joinDetails(
-      `${job.lat}, ${job.lng}`,
-      !!job.geofenceMeters && `${job.geofenceMeters}\u00a0m`,
-      job.timezone
-    ),
-    joinDetails(
-      ...(["budgetAmount", "actualCost", "billedAmount"] as const).map(
-        (key) => job[key] && translateText(`imports.amounts.${key}`, { amount: formatMoney(job[key]) })
+    [`${job.lat}, ${job.lng}`, job.geofenceMeters && `${job.geofenceMeters} m`, job.timezone]
+      .filter(Boolean)
+      .join("\n"),
+    (["budgetAmount", "actualCost", "billedAmount"] as const)
+      .flatMap((key) =>
+        job[key] ? translateText(`imports.amounts.${key}`, { amount: formatMoney(job[key]) }) : []
       )
-    )
+      .join("\n")
   ],
   people: ({ name, email, role, employeeNumber, phone, jobNumbers, customer }: ImportValues<"people">) => [
     name,
     joinDetails(translateText(`common.roles.${role}`), employeeNumber && `#${employeeNumber}`, customer),
-    joinDetails(email, phone && formatPhone(phone)),
+    phone ? `${email}\n${formatPhone(phone)}` : email,
     jobNumbers && translateText("imports.jobNumbers", { list: jobNumbers.join(", ") })
   ],
   schedules: ({ employeeName, jobName, days, start, end }: ScheduleValues) => [
     employeeName,
     jobName,
-    days.map((weekday) => formatWeekday(weekday, "short")).join(", "),
+    formatWeekdays(days),
     `${formatLocalTime(start)} – ${formatLocalTime(end)}`
   ],
   balances: ({
@@ -59,7 +57,6 @@ const rowFormatters = {
 export function describeImportRow(
   kind: ImportKind,
   parsedValues: ImportRow["parsedValues"]
-): { title: string; subtitle: string } {
-  const [title = "", ...lines] = rowFormatters[kind](parsedValues as never);
-  return { title, subtitle: lines.filter(Boolean).join("\n") };
+): (string | undefined)[] {
+  return rowFormatters[kind](parsedValues as never);
 }

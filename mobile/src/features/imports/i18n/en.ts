@@ -61,7 +61,7 @@ export const en = {
   invitations: {
     title_one: "{{count}} person has not been invited",
     title_other: "{{count}} people have not been invited",
-    hint: "Invite them now, or later from Admin.",
+    hint: "Nobody is told of a shift before their invitation.",
     send: "Send invitations",
     question_one: "Invite {{count}} person?",
     question_other: "Invite {{count}} people?",

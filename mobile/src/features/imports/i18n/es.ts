@@ -63,7 +63,7 @@ export const es: typeof en = {
   invitations: {
     title_one: "Falta invitar a {{count}} persona",
     title_other: "Falta invitar a {{count}} personas",
-    hint: "Envía las invitaciones ahora, o más tarde desde Admin.",
+    hint: "Nadie recibe avisos de turnos antes de su invitación.",
     send: "Enviar invitaciones",
     question_one: "¿Invitar a {{count}} persona?",
     question_other: "¿Invitar a {{count}} personas?",
