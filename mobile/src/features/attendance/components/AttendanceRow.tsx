@@ -40,8 +40,8 @@ export default function AttendanceRow({ job, record, now, showsJob }: Attendance
   const { status, reliefName } = record;
   const { phone, shift, arrivedLate } = record.staffDetails ?? {};
   const name = record.name ?? t("schedule.openShift");
-  const timesText = describeRecordTimes(record, job.timezone, now, t);
   const isWide = useIsWideLayout();
+  const timesText = describeRecordTimes(record, job.timezone, now, t).join(isWide ? " · " : "\n");
   const badges = (
     <>
       <Badge {...statusStyles[status]} label={t(`attendance.statuses.${status}`)} />

@@ -4,20 +4,23 @@ import { formatDate, formatTime, formatTimeRange, joinDetails } from "../../../s
 import type { Translate } from "../../../shared/i18n/translation";
 import type { LiveAttendance } from "../api/useAttendance";
 
-/** The scheduled times, with their date unless it is today, and the punched times. */
+/** The scheduled times, with their date unless it is today, then the punched times if there are any. */
 export function describeRecordTimes(
   { scheduled, clockedInAt, clockedOutAt }: AttendanceRecord,
   timeZone: string,
   now: string,
   t: Translate
-): string {
+): string[] {
   const date = getLocalDate(scheduled?.start ?? clockedInAt ?? now, timeZone);
-  return joinDetails(
+  const scheduledText = joinDetails(
     date !== getLocalDate(now, timeZone) && formatDate(date),
-    scheduled ? formatTimeRange(scheduled.start, scheduled.end, timeZone) : t("attendance.unscheduled"),
+    scheduled ? formatTimeRange(scheduled.start, scheduled.end, timeZone) : t("attendance.unscheduled")
+  );
+  const punchedText = joinDetails(
     clockedInAt && t("attendance.clockedInAt", { time: formatTime(clockedInAt, timeZone) }),
     clockedOutAt && t("attendance.clockedOutAt", { time: formatTime(clockedOutAt, timeZone) })
   );
+  return [scheduledText, punchedText].filter(Boolean);
 }
 
 /** Counts are given only once every job is loaded. */

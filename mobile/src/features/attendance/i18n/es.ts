@@ -2,7 +2,7 @@ import type { en } from "./en";
 
 export const es: typeof en = {
   title: "Asistencia",
-  subtitle: "Quién está trabajando y quién falta",
+  subtitle: "Quién trabaja y quién falta",
   todayTitle: "Asistencia de hoy",
   allJobs: "Todos los sitios",
   missingCount_one: "Falta {{count}}",

@@ -19,19 +19,17 @@ export default function PersonRow({ person }: PersonRowProps): ReactNode {
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
   const { id, name, role, employeeNumber, email, phone } = person;
-  const status =
-    person.active && person.openedAt ? (
-      <Icon name="chevron-right" />
-    ) : (
-      <MembershipBadge membership={person} />
-    );
+  const badge = !(person.active && person.openedAt) && <MembershipBadge membership={person} />;
   const wideColumns = (
     <>
       <View className="flex-1 gap-0.5">
         <Text numberOfLines={1}>{email}</Text>
         {phone !== null && <Text variant="caption">{formatPhone(phone)}</Text>}
       </View>
-      <View className="w-32 flex-row justify-end">{status}</View>
+      <View className="w-36 flex-row items-center justify-end gap-2">
+        {badge}
+        <Icon name="chevron-right" />
+      </View>
     </>
   );
   return (
@@ -39,8 +37,10 @@ export default function PersonRow({ person }: PersonRowProps): ReactNode {
       icon={role === "customer" ? "storefront" : "person"}
       title={name}
       subtitle={joinDetails(t(`common.roles.${role}`), employeeNumber && `#${employeeNumber}`)}
-      accessory={isWide ? wideColumns : <View>{status}</View>}
+      accessory={isWide && wideColumns}
       onPress={() => navigation.navigate("PersonEditor", { membershipId: id })}
-    />
+    >
+      {!isWide && badge}
+    </ListRow>
   );
 }

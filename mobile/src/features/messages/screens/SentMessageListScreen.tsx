@@ -20,6 +20,7 @@ export default function SentMessageListScreen(): ReactNode {
   const query = usePagedList(messageRoutes.listSentMessages, { query: {} });
   return (
     <ListScreen
+      isWide
       title={t("messages.title")}
       actions={<InboxButton />}
       query={query}

@@ -2,7 +2,7 @@ import type { en } from "./en";
 
 export const es: typeof en = {
   title: "Ajustes",
-  subtitle: "Zona horaria, semana laboral y retrasos",
+  subtitle: "Zona, semana y retrasos",
   name: "Nombre de la organización",
   timeZone: "Zona horaria",
   timeZoneHint:
