@@ -1,9 +1,11 @@
 import { advanceAttendance } from "@crewpost/core/attendance/liveAttendance";
 import { attendanceRoutes } from "@crewpost/core/attendance/routes";
+import { membershipRoutes } from "@crewpost/core/memberships/routes";
 import { scheduleRoutes } from "@crewpost/core/schedule/routes";
 import { alertNoShowsTask } from "@crewpost/server/features/attendance/alertNoShowsTask";
 import { beforeEach, describe, expect, test } from "vitest";
 import { buildInstant, createScheduleFixture } from "../support/createScheduleFixture";
+import { sendImport } from "../support/importFiles";
 import { registerTestServer } from "../support/registerTestServer";
 import { takeMail } from "../support/takeMail";
 
@@ -193,6 +195,17 @@ describe("the no-show alert", () => {
     await fixture.createShift(ben, "13:00", "17:00");
     await fixture.sendPunch(ben, "in", "10:00");
     expect(await takeAlerts("13:15")).toEqual([]);
+  });
+
+  test("is not sent about an imported person until they have been invited", async () => {
+    await sendImport(fixture.admin, "people", "name,email,role\nCara Diaz,cara@example.com,employee");
+    const { items } = await fixture.admin.call(membershipRoutes.listMemberships, {
+      query: { search: "cara" }
+    });
+    await fixture.createShift(items[0], "13:00", "17:00");
+    expect(await takeAlerts("13:15")).toEqual([]);
+    await fixture.admin.call(membershipRoutes.sendInvitation, { params: { id: items[0].id } });
+    expect(await takeAlerts("13:16")).toEqual([expect.stringMatching(/^No punch received from Cara Diaz/)]);
   });
 
   test("is sent again for a shift that was moved later and missed again", async () => {

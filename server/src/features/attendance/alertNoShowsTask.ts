@@ -9,6 +9,7 @@ import { type NotificationText, notifyMembers } from "../../shared/push/notifyMe
 import { listJobSupervisorIds } from "../../shared/push/recipients";
 import { createChangeMessage } from "../../shared/realtime/busMessages";
 import { defineTask } from "../../shared/tasks/defineTask";
+import { isUninvited } from "../memberships/invitations";
 import { type DescribedShift, describeShift } from "../schedule/shiftTexts";
 import { isShiftUnpunched } from "./isShiftUnpunched";
 import { loadAttendanceRecords } from "./loadAttendanceRecords";
@@ -30,6 +31,7 @@ function listCandidateJobs(db: Db, now: string): Promise<CandidateJob[]> {
     .selectFrom("organisations")
     .innerJoin("shifts", "shifts.orgId", "organisations.id")
     .innerJoin("jobs", "jobs.id", "shifts.jobId")
+    .innerJoin("memberships", "memberships.id", "shifts.employeeId")
     .select(["jobs.id", "jobs.orgId", "jobs.name as jobName", "jobs.timezone", "lateThresholdMinutes"])
     .select(sql<string[]>`array_agg(shifts.id)`.as("shiftIds"))
     .where("licenceActive", "=", true)
@@ -38,6 +40,7 @@ function listCandidateJobs(db: Db, now: string): Promise<CandidateJob[]> {
       eb.between("startAt", addMilliseconds(now, -maxAlertAgeMs), addMilliseconds(now, -noShowDelayMs))
     )
     .where("noShowAlertedAt", "is", null)
+    .where((eb) => eb.not(isUninvited))
     .where(isShiftUnpunched)
     .groupBy(["jobs.id", "organisations.id"])
     .execute();

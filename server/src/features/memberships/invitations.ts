@@ -1,5 +1,5 @@
 import { type Language, languages } from "@crewpost/core/values/fields";
-import type { SelectQueryBuilder } from "kysely";
+import { type SelectQueryBuilder, sql } from "kysely";
 import type { Db } from "../../shared/database/database";
 import { isAnyOf } from "../../shared/database/expressions";
 import type { DB } from "../../shared/database/schema.generated";
@@ -55,6 +55,9 @@ export const sendInvitationTask = defineTask<{ membershipId: string }>({
   }
 });
 
+/** A `where` condition on `memberships`: an imported person who has neither been invited nor signed in. */
+export const isUninvited = sql<boolean>`(memberships.invited_at is null and memberships.opened_at is null)`;
+
 export function selectUninvitedMembers({
   db,
   member
@@ -63,8 +66,7 @@ export function selectUninvitedMembers({
     .selectFrom("memberships")
     .where("orgId", "=", member.orgId)
     .where("active", "=", true)
-    .where("invitedAt", "is", null)
-    .where("openedAt", "is", null);
+    .where(isUninvited);
 }
 
 export async function inviteMembers(db: Db, membershipIds: readonly string[], now: string): Promise<void> {
