@@ -77,6 +77,7 @@ export function createServices(
   });
   const getUserId = (): string | undefined => session.store.getState().credentials?.userId;
   const cache = createPersistentCache(AsyncStorage, queryClient, getUserId);
+  // A queued write or draft that finds storage full evicts the cache and tries again.
   const durableStorage: KeyValueStorage = {
     ...AsyncStorage,
     setItem: (key, value) =>
@@ -149,7 +150,6 @@ export function createServices(
     connection,
     clock,
     locationSource,
-    durableStorage,
     registry,
     async restoreState() {
       await Promise.all([

@@ -10,7 +10,6 @@ import type { DraftStore } from "./offline/createDraftStore";
 import type { WriteQueue } from "./offline/createWriteQueue";
 import type { FeatureRegistry } from "./registry/appFeature";
 import type { Session } from "./session/createSession";
-import type { KeyValueStorage } from "./storage/keyValueStorage";
 
 export interface AppServices {
   apiUrl: string;
@@ -24,8 +23,6 @@ export interface AppServices {
   connection: ConnectionMonitor;
   clock: DeviceClock;
   locationSource: LocationSource;
-  /** For data that must not be lost, such as drafts: a write that finds storage full evicts the cache and tries again. */
-  durableStorage: KeyValueStorage;
   registry: FeatureRegistry;
   /** Loads the session, queue and cache from disk. */
   restoreState(): Promise<void>;

@@ -80,7 +80,12 @@ export function createPersistentCache(
     const size = key.length + json.length;
     if (size > maxEntrySize) return removeEntry(key);
     await shrinkCache(maxCacheSize - size + (index.get(key)?.size ?? 0));
-    await storage.setItem(key, json);
+    await storage.setItem(key, json).catch(async (error) => {
+      // With an outdated clock status, an employee who restarts the app offline could not clock out.
+      if (!isPinned) throw error;
+      await shrinkCache(0);
+      await storage.setItem(key, json);
+    });
     index.delete(key);
     index.set(key, { size, isPinned });
   }

@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { HttpError } from "@crewpost/core/api/errors";
 import { clockRoutes } from "@crewpost/core/clock/routes";
+import { ticketRoutes } from "@crewpost/core/tickets/routes";
 import { punchWrite } from "../../features/clock/api/punchWrite";
 import { buildQueryKey } from "../api/queryKeys";
 import { createDraftStore } from "./createDraftStore";
@@ -39,6 +40,21 @@ test("a start restores the cache without writing it again", async () => {
   const setItem = vi.spyOn(storage, "setItem");
   expect((await openCache(storage)).queryClient.getQueryData(queryKey)).toEqual(response);
   expect(setItem).not.toHaveBeenCalled();
+});
+
+test("in full storage, what the clock needs replaces the other cached responses", async () => {
+  const storage = createMemoryStorage();
+  const { queryClient, cache } = await openCache({
+    ...storage,
+    async setItem(key, value) {
+      if ((await storage.getAllKeys()).length > 0) throw new Error("quota exceeded");
+      await storage.setItem(key, value);
+    }
+  });
+  queryClient.setQueryData(buildQueryKey(ticketRoutes.listTickets, "org", "single", {}), response);
+  queryClient.setQueryData(queryKey, response);
+  await cache.waitForWrites();
+  expect((await openCache(storage)).queryClient.getQueryData(queryKey)).toEqual(response);
 });
 
 test("a start as another user deletes the cache unread", async () => {
