@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import { getLanguage } from "../i18n/translation";
 import type { FieldProps } from "./FieldFrame";
 import SelectField from "./SelectField";
 
@@ -8,10 +9,11 @@ interface TimeZoneFieldProps extends FieldProps<string> {
 }
 
 export default function TimeZoneField(props: TimeZoneFieldProps): ReactNode {
+  const language = getLanguage();
   // The list is large, so the web build loads it on demand.
   const { data: options = [] } = useQuery({
-    queryKey: ["timeZoneOptions"],
-    queryFn: async () => (await import("./timeZoneOptions")).timeZoneOptions,
+    queryKey: ["timeZoneOptions", language],
+    queryFn: async () => (await import("./timeZoneOptions")).listTimeZoneOptions(language),
     staleTime: Infinity
   });
   const { value } = props;
