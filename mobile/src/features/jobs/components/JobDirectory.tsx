@@ -73,7 +73,7 @@ export default function JobDirectory(): ReactNode {
         )
       }
     >
-      <SearchField placeholder={t("jobs.list.search")} onSearch={setSearchText} />
+      {jobs.length > 0 && <SearchField placeholder={t("jobs.list.search")} onSearch={setSearchText} />}
       {!isShortList && sections}
       {jobs.length > 1 && (
         <PillGroup

@@ -25,7 +25,8 @@ interface JobOptionsGateProps {
 /** Holds back a form for a new record until the member is known to have a job for it. */
 export default function JobOptionsGate({ title, preferredJobId, children }: JobOptionsGateProps): ReactNode {
   const t = useTranslate();
-  const contractor = useMembership().organisation.name;
+  const { role, organisation } = useMembership();
+  const isCustomer = role === "customer";
   const { query, options: jobs } = useJobOptions();
   const clockedInJobId = useClockedInJobId();
   const defaultJob =
@@ -39,8 +40,10 @@ export default function JobOptionsGate({ title, preferredJobId, children }: JobO
           <Screen title={title}>
             <EmptyState
               icon="apartment"
-              title={t("jobs.admin.empty")}
-              message={t("jobs.list.unassignedHint", { contractor })}
+              title={t(isCustomer ? "site.empty" : "jobs.admin.empty")}
+              message={t(isCustomer ? "site.emptyHint" : "jobs.list.unassignedHint", {
+                contractor: organisation.name
+              })}
             />
           </Screen>
         )

@@ -68,7 +68,7 @@ export const es: typeof en = {
     markerLabel: "Marcaciones"
   },
   admin: {
-    subtitle: "Lugares, geocercas y presupuestos",
+    subtitle: "Geocercas y presupuestos",
     filter: "Estado",
     filters: { active: "Activos", archived: "Archivados" },
     empty: "Todavía no hay sitios",
