@@ -7,7 +7,6 @@ import JobInspectionsCard from "./components/JobInspectionsCard";
 import QualityCard from "./components/QualityCard";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
-import DueInspectionListScreen from "./screens/DueInspectionListScreen";
 import InspectionsTabScreen from "./screens/InspectionsTabScreen";
 
 declare module "../../shared/i18n/translation" {
@@ -35,7 +34,7 @@ export const qualityFeature: AppFeature = {
       name: "DueInspectionList",
       path: "quality/due",
       access: staffAccess,
-      component: DueInspectionListScreen
+      component: lazy(() => import("./screens/DueInspectionListScreen"))
     },
     {
       name: "JobRanking",

@@ -1,4 +1,5 @@
 import { requestRoutes } from "@crewpost/core/requests/routes";
+import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineSection } from "../../shared/registry/sections";
 import { requestCreateWrite, requestReducers, requestStatusWrite } from "./api/requestWrites";
@@ -8,7 +9,6 @@ import UnacknowledgedRequestsCard from "./components/UnacknowledgedRequestsCard"
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
 import NewRequestScreen from "./screens/NewRequestScreen";
-import RequestDeclineScreen from "./screens/RequestDeclineScreen";
 import RequestListScreen from "./screens/RequestListScreen";
 import RequestScreen from "./screens/RequestScreen";
 
@@ -40,7 +40,7 @@ export const requestsFeature: AppFeature = {
       name: "RequestDecline",
       path: "requests/:requestId/decline",
       access: requestRoutes.changeRequestStatus.access,
-      component: RequestDeclineScreen
+      component: lazy(() => import("./screens/RequestDeclineScreen"))
     }
   ],
   sections: [

@@ -10,7 +10,6 @@ import QualitySurveyRows from "./components/QualitySurveyRows";
 import SurveyPrefetch from "./components/SurveyPrefetch";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
-import SurveyResponseScreen from "./screens/SurveyResponseScreen";
 import SurveyRunnerScreen from "./screens/SurveyRunnerScreen";
 import SurveySignatureScreen from "./screens/SurveySignatureScreen";
 
@@ -61,7 +60,7 @@ export const surveysFeature: AppFeature = {
       name: "SurveyResponse",
       path: "survey-responses/:surveyResponseId",
       access: readerAccess,
-      component: SurveyResponseScreen
+      component: lazy(() => import("./screens/SurveyResponseScreen"))
     },
     {
       name: "SurveyResults",
