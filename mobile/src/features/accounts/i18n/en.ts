@@ -40,7 +40,7 @@ export const en = {
   details: "Contact and sign-in",
   contact: {
     title: "Contact details",
-    hint: "Your supervisors and the office use these to reach you.",
+    hint: "Supervisors and the office use these to reach you.",
     name: "Name",
     phone: "Phone",
     address: "Address",

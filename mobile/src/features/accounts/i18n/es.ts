@@ -50,7 +50,7 @@ export const es: typeof en = {
   details: "Contacto y acceso",
   contact: {
     title: "Datos de contacto",
-    hint: "Tus supervisores y la oficina los usan para comunicarse contigo.",
+    hint: "Los supervisores y la oficina los usan para comunicarse contigo.",
     name: "Nombre",
     phone: "Teléfono",
     address: "Dirección",

@@ -2,7 +2,6 @@ export const en = {
   title: "Attendance",
   subtitle: "Who is at work, and who is missing",
   todayTitle: "Today's attendance",
-  allJobs: "All jobs",
   missingCount_one: "{{count}} missing",
   missingCount_other: "{{count}} missing",
   presentCount: "{{count}} at work",

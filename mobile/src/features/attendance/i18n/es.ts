@@ -4,7 +4,6 @@ export const es: typeof en = {
   title: "Asistencia",
   subtitle: "Quién trabaja y quién falta",
   todayTitle: "Asistencia de hoy",
-  allJobs: "Todos los sitios",
   missingCount_one: "Falta {{count}}",
   missingCount_other: "Faltan {{count}}",
   presentCount: "{{count}} trabajando",

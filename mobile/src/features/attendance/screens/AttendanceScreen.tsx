@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import SelectField from "../../../shared/forms/SelectField";
 import { useTranslate } from "../../../shared/i18n/translation";
 import ListScreen from "../../../shared/layout/ListScreen";
+import { useMembership } from "../../../shared/session/useMembership";
 import Card from "../../../shared/ui/Card";
 import EmptyState from "../../../shared/ui/EmptyState";
 import { useJobOptions } from "../../jobs/api/useJobOptions";
@@ -11,6 +12,7 @@ import { describeHeadcount } from "../i18n/describeAttendance";
 
 export default function AttendanceScreen(): ReactNode {
   const t = useTranslate();
+  const { role } = useMembership();
   const [jobId, setJobId] = useState("");
   const { options } = useJobOptions();
   const attendance = useAttendance(jobId || undefined);
@@ -34,8 +36,8 @@ export default function AttendanceScreen(): ReactNode {
     >
       {options.length > 1 && (
         <SelectField
-          label={t("schedule.job")}
-          options={[{ value: "", label: t("attendance.allJobs") }, ...options]}
+          label={t("site.jobLabel", { context: role })}
+          options={[{ value: "", label: t("site.allJobs", { context: role }) }, ...options]}
           value={jobId}
           onChange={setJobId}
         />

@@ -1,7 +1,6 @@
 export const en = {
   title: "Schedule",
   subtitle: "Each job's week, with all its staff",
-  job: "Job",
   shift: "Shift",
   openShift: "Open shift",
   addShift: "Add shift",

@@ -3,7 +3,6 @@ import type { en } from "./en";
 export const es: typeof en = {
   title: "Horario",
   subtitle: "La semana de cada sitio, con todo su personal",
-  job: "Sitio",
   shift: "Turno",
   openShift: "Turno vacante",
   addShift: "Agregar turno",

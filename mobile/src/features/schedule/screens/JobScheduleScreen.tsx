@@ -9,7 +9,7 @@ import QueryView from "../../../shared/layout/QueryView";
 import Screen from "../../../shared/layout/Screen";
 import { useAppNavigation, useScreenParams } from "../../../shared/registry/navigation";
 import { useCurrentWeekStart } from "../../../shared/session/useCurrentWeekStart";
-import { useHasAccess } from "../../../shared/session/useMembership";
+import { useHasAccess, useMembership } from "../../../shared/session/useMembership";
 import { useSelectedWeek } from "../../../shared/session/useSelectedWeek";
 import { useIsWideLayout } from "../../../shared/theme/theme";
 import Button from "../../../shared/ui/Button";
@@ -26,6 +26,7 @@ export default function JobScheduleScreen(): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
+  const { role } = useMembership();
   const canEdit = useHasAccess(scheduleRoutes.createShift.access);
   const jobs = useJobOptions();
   const jobId = useScreenParams<"JobSchedule">().jobId ?? jobs.options[0]?.id;
@@ -56,7 +57,7 @@ export default function JobScheduleScreen(): ReactNode {
       <View className={`gap-3.5 ${isWide ? "flex-row items-end" : ""}`}>
         <View className={isWide ? "flex-1" : ""}>
           <SelectField
-            label={t("schedule.job")}
+            label={t("site.jobLabel", { context: role })}
             options={jobs.options}
             value={jobId}
             onChange={(value) => navigation.setParams({ jobId: value })}

@@ -65,8 +65,6 @@ export const en = {
     responseRate: "Response rate",
     responses: "Responses",
     countOfTotal: "{{responseCount}} of {{recipientCount}}",
-    allJobs: "All jobs",
-    allJobs_customer: "All sites",
     respondents: "Respondents",
     empty: "No responses yet",
     emptyHint: "Results appear here as people answer.",

@@ -68,8 +68,6 @@ export const es: typeof en = {
     responseRate: "Participación",
     responses: "Respuestas",
     countOfTotal: "{{responseCount}} de {{recipientCount}}",
-    allJobs: "Todos los sitios",
-    allJobs_customer: "Todos los sitios",
     respondents: "Quién respondió",
     empty: "Aún no hay respuestas",
     emptyHint: "Los resultados aparecen aquí a medida que la gente responde.",

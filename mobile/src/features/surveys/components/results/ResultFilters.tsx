@@ -23,7 +23,7 @@ export default function ResultFilters({ survey, filter, onChange }: ResultFilter
       {jobOptions.length > 1 && (
         <SelectField
           label={t("site.jobLabel", { context: role })}
-          options={[{ value: "", label: t("surveys.results.allJobs", { context: role }) }, ...jobOptions]}
+          options={[{ value: "", label: t("site.allJobs", { context: role }) }, ...jobOptions]}
           value={filter.jobId ?? ""}
           onChange={(jobId) => onChange({ audience: filter.audience, ...(jobId !== "" && { jobId }) })}
         />
