@@ -17,6 +17,8 @@ const recordQueries: Record<string, string> = {
   deficiencyId: "select id from deficiencies where job_id = job.id order by status",
   surveyId:
     "select id from surveys order by id in (select survey_id from survey_responses where customer_account_id is not distinct from viewer.customer_account_id) desc",
+  openSurveyId:
+    "select id from surveys order by (audience = 'customers') = (viewer.role = 'customer') desc, created_at desc",
   surveyResponseId:
     "select id from survey_responses order by membership_id = viewer.id desc, job_id = job.id desc",
   ticketId: "select id from tickets where job_id = job.id order by status = 'completed' desc",
@@ -28,6 +30,9 @@ const recordQueries: Record<string, string> = {
   fileId:
     "select id from files where owner_type = 'instructions' and content_type = 'application/pdf' order by owner_id = job.id desc"
 };
+
+/** The results need a survey that has answers, and the runner one that is still open. */
+const patternOverrides: Record<string, string> = { "surveys/:surveyId": "surveys/:openSurveyId" };
 
 /** Read from the features' source, because their modules import React Native and cannot load in Node. */
 function listPathPatterns(): string[] {
@@ -54,7 +59,7 @@ export async function listScreens(pool: pg.Pool, viewerId: string, jobId: string
     [viewerId, jobId]
   );
   return listPathPatterns().map((pattern) => {
-    const path = pattern
+    const path = (patternOverrides[pattern] ?? pattern)
       .replace(/\/:\w+\?/g, "")
       .replace(/:(\w+)/g, (parameter, name) => rows[0][name] ?? parameter);
     return { pattern, path: path.includes(":") ? null : path };
