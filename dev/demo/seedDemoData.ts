@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { startLocalServer } from "../server/startLocalServer";
 import { seedClockHistory } from "./seedClockHistory";
 import { seedCompliance } from "./seedCompliance";
+import { seedDeletion } from "./seedDeletion";
 import { seedHours } from "./seedHours";
 import { seedInspections } from "./seedInspections";
 import { seedInstructions } from "./seedInstructions";
@@ -28,7 +29,8 @@ const featureSeeds: ((demo: Demo) => Promise<void>)[] = [
   seedRequests,
   seedMessages,
   seedPay,
-  seedInvoices
+  seedInvoices,
+  seedDeletion
 ];
 
 /** Creates the demo contractor through the API. */
