@@ -18,6 +18,7 @@ interface Screenshot {
 async function scoreFirstItems(page: Page): Promise<void> {
   for (const [index, name] of ["5", "2", "4"].entries())
     await page.getByRole("radio", { name, exact: true }).nth(index).click();
+  await page.getByText("5 is the best score").scrollIntoViewIfNeeded();
 }
 
 const outputDirectory = new URL("../../docs/screenshots/", import.meta.url);
