@@ -1,18 +1,17 @@
 import { allowMembers } from "@crewpost/core/api/access";
-import { type PropsWithChildren, type ReactNode, Suspense } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslate } from "../../shared/i18n/translation";
 import Screen from "../../shared/layout/Screen";
 import { useServices } from "../../shared/services";
 import { useHasAccess } from "../../shared/session/useMembership";
 import EmptyState from "../../shared/ui/EmptyState";
 import ErrorBoundary from "../../shared/ui/ErrorBoundary";
-import Spinner from "../../shared/ui/Spinner";
 
 interface ScreenGuardProps extends PropsWithChildren {
   screenName: string;
 }
 
-/** Applies a screen's access rule, and contains its loading and its failures. */
+/** Applies a screen's access rule, and contains its failures. */
 export default function ScreenGuard({ screenName, children }: ScreenGuardProps): ReactNode {
   const t = useTranslate();
   const screen = useServices().registry.screens.find(({ name }) => name === screenName);
@@ -21,9 +20,5 @@ export default function ScreenGuard({ screenName, children }: ScreenGuardProps):
   );
   if (!useHasAccess(screen?.access ?? allowMembers()))
     return renderFrame(<EmptyState icon="lock-outline" title={t("common.errors.forbidden")} />);
-  return (
-    <ErrorBoundary renderFrame={renderFrame}>
-      <Suspense fallback={<Spinner />}>{children}</Suspense>
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary renderFrame={renderFrame}>{children}</ErrorBoundary>;
 }

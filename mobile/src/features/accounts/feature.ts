@@ -1,7 +1,7 @@
 import { allowCustomers, allowMembers, allowStaff } from "@crewpost/core/api/access";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import AccountButton from "./components/AccountButton";
 import LanguageSync from "./components/LanguageSync";
 import { en } from "./i18n/en";
@@ -33,19 +33,19 @@ export const accountsFeature: AppFeature = {
       name: "ContactDetails",
       path: "account/contact",
       access: allowMembers(),
-      component: lazy(() => import("./screens/ContactDetailsScreen"))
+      component: createLazyComponent(() => import("./screens/ContactDetailsScreen"))
     },
     {
       name: "EmailChange",
       path: "account/email",
       access: allowMembers(),
-      component: lazy(() => import("./screens/EmailChangeScreen"))
+      component: createLazyComponent(() => import("./screens/EmailChangeScreen"))
     },
     {
       name: "PasswordChange",
       path: "account/password",
       access: allowMembers(),
-      component: lazy(() => import("./screens/PasswordChangeScreen"))
+      component: createLazyComponent(() => import("./screens/PasswordChangeScreen"))
     }
   ],
   sections: [defineSection("tabHeader", { order: 90, access: allowCustomers(), component: AccountButton })],

@@ -1,7 +1,7 @@
 import { attendanceRoutes } from "@crewpost/core/attendance/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import AttendanceSummary from "./components/AttendanceSummary";
 import NoShowAlert from "./components/NoShowAlert";
 import { en } from "./i18n/en";
@@ -28,7 +28,7 @@ export const attendanceFeature: AppFeature = {
       name: "Attendance",
       path: "attendance",
       access,
-      component: lazy(() => import("./screens/AttendanceScreen"))
+      component: createLazyComponent(() => import("./screens/AttendanceScreen"))
     }
   ],
   sections: [

@@ -1,8 +1,8 @@
 import { complianceRoutes } from "@crewpost/core/compliance/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import PersonCredentialsCard from "./components/PersonCredentialsCard";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
@@ -30,13 +30,13 @@ export const complianceFeature: AppFeature = {
       name: "Compliance",
       path: "compliance",
       access: readerAccess,
-      component: lazy(() => import("./screens/ComplianceScreen"))
+      component: createLazyComponent(() => import("./screens/ComplianceScreen"))
     },
     {
       name: "CredentialEditor",
       path: "compliance/:employeeId/credential/:credentialId?",
       access: editorAccess,
-      component: lazy(() => import("./screens/CredentialEditorScreen"))
+      component: createLazyComponent(() => import("./screens/CredentialEditorScreen"))
     }
   ],
   sections: [

@@ -1,7 +1,7 @@
 import { customerRoutes } from "@crewpost/core/customers/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
 
@@ -27,13 +27,13 @@ export const customersFeature: AppFeature = {
       name: "CustomerList",
       path: "admin/customers",
       access,
-      component: lazy(() => import("./screens/CustomerListScreen"))
+      component: createLazyComponent(() => import("./screens/CustomerListScreen"))
     },
     {
       name: "CustomerEditor",
       path: "admin/customers/edit/:customerAccountId?",
       access,
-      component: lazy(() => import("./screens/CustomerEditorScreen"))
+      component: createLazyComponent(() => import("./screens/CustomerEditorScreen"))
     }
   ],
   sections: [

@@ -1,8 +1,8 @@
 import { deficiencyTransitions } from "@crewpost/core/deficiencies/deficiencyRules";
 import { deficiencyRoutes } from "@crewpost/core/deficiencies/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { statusChangeReducers, statusChangeWrite } from "./api/statusChangeWrite";
 import AssignedDeficienciesCard from "./components/AssignedDeficienciesCard";
 import DeficiencyPrefetch from "./components/DeficiencyPrefetch";
@@ -53,7 +53,7 @@ export const deficienciesFeature: AppFeature = {
       name: "DeficiencyAssignment",
       path: "deficiencies/reassign",
       access: deficiencyRoutes.assignDeficiencies.access,
-      component: lazy(() => import("./screens/DeficiencyAssignmentScreen"))
+      component: createLazyComponent(() => import("./screens/DeficiencyAssignmentScreen"))
     },
     {
       name: "DeficiencyDetail",

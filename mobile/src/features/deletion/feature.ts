@@ -1,8 +1,8 @@
 import { deletionRoutes } from "@crewpost/core/deletion/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import PendingDeletionsRow from "./components/PendingDeletionsRow";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
@@ -30,13 +30,13 @@ export const deletionFeature: AppFeature = {
       name: "DataDeletion",
       path: "account/deletion",
       access: memberAccess,
-      component: lazy(() => import("./screens/DataDeletionScreen"))
+      component: createLazyComponent(() => import("./screens/DataDeletionScreen"))
     },
     {
       name: "DeletionRequestList",
       path: "admin/deletion-requests",
       access: adminAccess,
-      component: lazy(() => import("./screens/DeletionRequestListScreen"))
+      component: createLazyComponent(() => import("./screens/DeletionRequestListScreen"))
     }
   ],
   sections: [

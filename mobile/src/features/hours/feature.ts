@@ -1,8 +1,8 @@
 import { hoursRoutes, timeManagerAccess } from "@crewpost/core/hours/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { correctionReducer, correctionWrite } from "./api/correctionWrite";
 import HoursPrefetch from "./components/HoursPrefetch";
 import MyHoursLink from "./components/MyHoursLink";
@@ -40,19 +40,19 @@ export const hoursFeature: AppFeature = {
       name: "Timekeeping",
       path: "timekeeping",
       access: timeManagerAccess,
-      component: lazy(() => import("./screens/TimekeepingScreen"))
+      component: createLazyComponent(() => import("./screens/TimekeepingScreen"))
     },
     {
       name: "TimesheetDay",
       path: "timekeeping/employees/:employeeId",
       access: timeManagerAccess,
-      component: lazy(() => import("./screens/TimesheetDayScreen"))
+      component: createLazyComponent(() => import("./screens/TimesheetDayScreen"))
     },
     {
       name: "TimeEntryEditor",
       path: "timekeeping/edit",
       access: timeManagerAccess,
-      component: lazy(() => import("./screens/TimeEntryEditorScreen"))
+      component: createLazyComponent(() => import("./screens/TimeEntryEditorScreen"))
     }
   ],
   sections: [

@@ -1,8 +1,8 @@
 import { importRoutes } from "@crewpost/core/imports/routes";
 import type { ImportKind } from "@crewpost/core/imports/schemas";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
 
@@ -23,7 +23,12 @@ const { access } = importRoutes.people;
 export const importsFeature: AppFeature = {
   translations: { imports: { en, es } },
   screens: [
-    { name: "Import", path: "admin/import", access, component: lazy(() => import("./screens/ImportScreen")) }
+    {
+      name: "Import",
+      path: "admin/import",
+      access,
+      component: createLazyComponent(() => import("./screens/ImportScreen"))
+    }
   ],
   sections: [
     defineMenuLink("admin", {

@@ -1,8 +1,8 @@
 import { inspectionTemplateRoutes } from "@crewpost/core/inspectionTemplates/routes";
 import type { StarterKind } from "@crewpost/core/inspectionTemplates/starterTemplates";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
 
@@ -31,25 +31,25 @@ export const inspectionTemplatesFeature: AppFeature = {
       name: "TemplateList",
       path: "admin/templates",
       access,
-      component: lazy(() => import("./screens/TemplateListScreen"))
+      component: createLazyComponent(() => import("./screens/TemplateListScreen"))
     },
     {
       name: "TemplateEditor",
       path: "admin/templates/edit/:templateId?",
       access,
-      component: lazy(() => import("./screens/TemplateEditorScreen"))
+      component: createLazyComponent(() => import("./screens/TemplateEditorScreen"))
     },
     {
       name: "InspectionScheduleList",
       path: "admin/inspection-schedule",
       access,
-      component: lazy(() => import("./screens/InspectionScheduleListScreen"))
+      component: createLazyComponent(() => import("./screens/InspectionScheduleListScreen"))
     },
     {
       name: "InspectionScheduleEditor",
       path: "admin/inspection-schedule/edit/:jobId?",
       access,
-      component: lazy(() => import("./screens/InspectionScheduleEditorScreen"))
+      component: createLazyComponent(() => import("./screens/InspectionScheduleEditorScreen"))
     }
   ],
   sections: [

@@ -1,6 +1,6 @@
 import { inspectionRoutes } from "@crewpost/core/inspections/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { inspectionReducers, inspectionWrite } from "./api/inspectionWrites";
 import { signatureReducers, signatureWrites } from "./api/signatureWrites";
 import InspectionPrefetch from "./components/InspectionPrefetch";
@@ -55,7 +55,7 @@ export const inspectionsFeature: AppFeature = {
       name: "InspectionReport",
       path: "inspections/:inspectionId/report",
       access,
-      component: lazy(() => import("./screens/InspectionReportScreen"))
+      component: createLazyComponent(() => import("./screens/InspectionReportScreen"))
     }
   ],
   queuedWrites: [inspectionWrite, ...Object.values(signatureWrites)],

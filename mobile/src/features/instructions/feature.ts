@@ -1,8 +1,8 @@
 import { clockRoutes } from "@crewpost/core/clock/routes";
 import { instructionRoutes } from "@crewpost/core/instructions/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { acknowledgementReducer, acknowledgementWrite } from "./api/acknowledgementWrite";
 import CurrentJobInstructionsLink from "./components/CurrentJobInstructionsLink";
 import InstructionsLink from "./components/InstructionsLink";
@@ -45,19 +45,19 @@ export const instructionsFeature: AppFeature = {
       name: "InstructionsEditor",
       path: "jobs/:jobId/instructions/edit",
       access: instructionRoutes.publishInstructions.access,
-      component: lazy(() => import("./screens/InstructionsEditorScreen"))
+      component: createLazyComponent(() => import("./screens/InstructionsEditorScreen"))
     },
     {
       name: "InstructionHistory",
       path: "jobs/:jobId/instructions/history",
       access: instructionRoutes.listInstructionVersions.access,
-      component: lazy(() => import("./screens/InstructionHistoryScreen"))
+      component: createLazyComponent(() => import("./screens/InstructionHistoryScreen"))
     },
     {
       name: "InstructionReaders",
       path: "jobs/:jobId/instructions/readers",
       access: instructionRoutes.listInstructionReaders.access,
-      component: lazy(() => import("./screens/InstructionReadersScreen"))
+      component: createLazyComponent(() => import("./screens/InstructionReadersScreen"))
     }
   ],
   sections: [

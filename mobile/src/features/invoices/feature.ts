@@ -1,8 +1,8 @@
 import { invoiceRoutes } from "@crewpost/core/invoices/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import JobInvoicesLink from "./components/JobInvoicesLink";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
@@ -34,13 +34,13 @@ export const invoicesFeature: AppFeature = {
       name: "Invoice",
       path: "invoices/:invoiceId",
       access,
-      component: lazy(() => import("./screens/InvoiceScreen"))
+      component: createLazyComponent(() => import("./screens/InvoiceScreen"))
     },
     {
       name: "InvoiceUpload",
       path: "admin/invoices/upload",
       access: invoiceRoutes.createInvoice.access,
-      component: lazy(() => import("./screens/InvoiceUploadScreen"))
+      component: createLazyComponent(() => import("./screens/InvoiceUploadScreen"))
     }
   ],
   sections: [

@@ -1,10 +1,10 @@
 import { allowStaff } from "@crewpost/core/api/access";
 import { budgetAccess, jobRoutes } from "@crewpost/core/jobs/routes";
-import { lazy } from "react";
 import { mapTranslations } from "../../shared/map/mapTranslations";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import AccessNotesCard from "./components/AccessNotesCard";
 import BudgetCard from "./components/BudgetCard";
 import ContactsCard from "./components/ContactsCard";
@@ -42,19 +42,19 @@ export const jobsFeature: AppFeature = {
       name: "AdminJobList",
       path: "admin/jobs",
       access: editorAccess,
-      component: lazy(() => import("./screens/AdminJobListScreen"))
+      component: createLazyComponent(() => import("./screens/AdminJobListScreen"))
     },
     {
       name: "JobEditor",
       path: "admin/jobs/edit/:jobId?",
       access: editorAccess,
-      component: lazy(() => import("./screens/JobEditorScreen"))
+      component: createLazyComponent(() => import("./screens/JobEditorScreen"))
     },
     {
       name: "JobArchive",
       path: "admin/jobs/:jobId/archive",
       access: editorAccess,
-      component: lazy(() => import("./screens/JobArchiveScreen"))
+      component: createLazyComponent(() => import("./screens/JobArchiveScreen"))
     }
   ],
   sections: [

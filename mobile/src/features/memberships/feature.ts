@@ -1,7 +1,7 @@
 import { membershipRoutes } from "@crewpost/core/memberships/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
 
@@ -27,13 +27,13 @@ export const membershipsFeature: AppFeature = {
       name: "PersonList",
       path: "admin/people",
       access,
-      component: lazy(() => import("./screens/PersonListScreen"))
+      component: createLazyComponent(() => import("./screens/PersonListScreen"))
     },
     {
       name: "PersonEditor",
       path: "admin/people/edit/:membershipId?",
       access,
-      component: lazy(() => import("./screens/PersonEditorScreen"))
+      component: createLazyComponent(() => import("./screens/PersonEditorScreen"))
     }
   ],
   sections: [

@@ -1,9 +1,9 @@
 import { allowCustomers, allowStaff } from "@crewpost/core/api/access";
 import { messageRoutes } from "@crewpost/core/messages/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { messageReadReducer, messageReadWrite } from "./api/messageReadWrite";
 import InboxButton from "./components/InboxButton";
 import InboxLink from "./components/InboxLink";
@@ -42,19 +42,19 @@ export const messagesFeature: AppFeature = {
       name: "SentMessageList",
       path: "messages",
       access: senderAccess,
-      component: lazy(() => import("./screens/SentMessageListScreen"))
+      component: createLazyComponent(() => import("./screens/SentMessageListScreen"))
     },
     {
       name: "SentMessage",
       path: "messages/sent/:sentMessageId",
       access: senderAccess,
-      component: lazy(() => import("./screens/SentMessageScreen"))
+      component: createLazyComponent(() => import("./screens/SentMessageScreen"))
     },
     {
       name: "ComposeMessage",
       path: "messages/new",
       access: senderAccess,
-      component: lazy(() => import("./screens/ComposeMessageScreen"))
+      component: createLazyComponent(() => import("./screens/ComposeMessageScreen"))
     }
   ],
   sections: [

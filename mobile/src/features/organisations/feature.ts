@@ -1,7 +1,7 @@
 import { organisationRoutes } from "@crewpost/core/organisations/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
 
@@ -26,7 +26,7 @@ export const organisationsFeature: AppFeature = {
       name: "OrganisationSettings",
       path: "admin/settings",
       access,
-      component: lazy(() => import("./screens/OrganisationSettingsScreen"))
+      component: createLazyComponent(() => import("./screens/OrganisationSettingsScreen"))
     }
   ],
   sections: [

@@ -1,9 +1,9 @@
 import { payAdminAccess, payRoutes } from "@crewpost/core/pay/routes";
 import type { PayDocumentKind } from "@crewpost/core/pay/schemas";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import OwnPayCard from "./components/OwnPayCard";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
@@ -34,37 +34,37 @@ export const payFeature: AppFeature = {
       name: "PayDocumentList",
       path: "pay",
       access,
-      component: lazy(() => import("./screens/PayDocumentListScreen"))
+      component: createLazyComponent(() => import("./screens/PayDocumentListScreen"))
     },
     {
       name: "PayDocument",
       path: "pay/:payDocumentId",
       access,
-      component: lazy(() => import("./screens/PayDocumentScreen"))
+      component: createLazyComponent(() => import("./screens/PayDocumentScreen"))
     },
     {
       name: "PayUploadList",
       path: "admin/pay",
       access: payAdminAccess,
-      component: lazy(() => import("./screens/PayUploadListScreen"))
+      component: createLazyComponent(() => import("./screens/PayUploadListScreen"))
     },
     {
       name: "PayUpload",
       path: "admin/pay/upload",
       access: payAdminAccess,
-      component: lazy(() => import("./screens/PayUploadScreen"))
+      component: createLazyComponent(() => import("./screens/PayUploadScreen"))
     },
     {
       name: "BalanceList",
       path: "admin/balances",
       access: payAdminAccess,
-      component: lazy(() => import("./screens/BalanceListScreen"))
+      component: createLazyComponent(() => import("./screens/BalanceListScreen"))
     },
     {
       name: "BalanceEditor",
       path: "admin/balances/:employeeId",
       access: payAdminAccess,
-      component: lazy(() => import("./screens/BalanceEditorScreen"))
+      component: createLazyComponent(() => import("./screens/BalanceEditorScreen"))
     }
   ],
   sections: [

@@ -1,7 +1,7 @@
 import { payrollRoutes } from "@crewpost/core/payroll/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
 
@@ -26,7 +26,7 @@ export const payrollFeature: AppFeature = {
       name: "PayrollExport",
       path: "payroll",
       access,
-      component: lazy(() => import("./screens/PayrollExportScreen"))
+      component: createLazyComponent(() => import("./screens/PayrollExportScreen"))
     }
   ],
   sections: [

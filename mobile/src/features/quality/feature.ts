@@ -1,8 +1,8 @@
 import { allowStaff } from "@crewpost/core/api/access";
 import { inspectionRoutes } from "@crewpost/core/inspections/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import JobInspectionsCard from "./components/JobInspectionsCard";
 import QualityCard from "./components/QualityCard";
 import { en } from "./i18n/en";
@@ -34,19 +34,19 @@ export const qualityFeature: AppFeature = {
       name: "DueInspectionList",
       path: "quality/due",
       access: staffAccess,
-      component: lazy(() => import("./screens/DueInspectionListScreen"))
+      component: createLazyComponent(() => import("./screens/DueInspectionListScreen"))
     },
     {
       name: "JobRanking",
       path: "quality/results",
       access,
-      component: lazy(() => import("./screens/JobRankingScreen"))
+      component: createLazyComponent(() => import("./screens/JobRankingScreen"))
     },
     {
       name: "JobResults",
       path: "quality/results/:jobId",
       access,
-      component: lazy(() => import("./screens/JobResultsScreen"))
+      component: createLazyComponent(() => import("./screens/JobResultsScreen"))
     }
   ],
   sections: [

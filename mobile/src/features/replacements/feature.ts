@@ -1,7 +1,7 @@
 import { replacementRoutes } from "@crewpost/core/replacements/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import FindReplacementButton from "./components/FindReplacementButton";
 import ReceivedOffers from "./components/ReceivedOffers";
 import { en } from "./i18n/en";
@@ -28,7 +28,7 @@ export const replacementsFeature: AppFeature = {
       name: "FindReplacement",
       path: "shifts/:shiftId/replacement",
       access,
-      component: lazy(() => import("./screens/FindReplacementScreen"))
+      component: createLazyComponent(() => import("./screens/FindReplacementScreen"))
     }
   ],
   sections: [

@@ -1,7 +1,7 @@
 import { requestRoutes } from "@crewpost/core/requests/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { requestCreateWrite, requestReducers, requestStatusWrite } from "./api/requestWrites";
 import JobRequestsCard from "./components/JobRequestsCard";
 import RequestPrefetch from "./components/RequestPrefetch";
@@ -40,7 +40,7 @@ export const requestsFeature: AppFeature = {
       name: "RequestDecline",
       path: "requests/:requestId/decline",
       access: requestRoutes.changeRequestStatus.access,
-      component: lazy(() => import("./screens/RequestDeclineScreen"))
+      component: createLazyComponent(() => import("./screens/RequestDeclineScreen"))
     }
   ],
   sections: [

@@ -1,9 +1,9 @@
 import { scheduleRoutes } from "@crewpost/core/schedule/routes";
-import { lazy } from "react";
 import { localNotifier } from "../../shared/device/localNotifier";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import OpenShiftsLink from "./components/OpenShiftsLink";
 import ReminderNotice from "./components/ReminderNotice";
 import ShiftReminders from "./components/ShiftReminders";
@@ -38,25 +38,25 @@ export const scheduleFeature: AppFeature = {
       name: "JobSchedule",
       path: "schedule/job",
       access: listShifts.access,
-      component: lazy(() => import("./screens/JobScheduleScreen"))
+      component: createLazyComponent(() => import("./screens/JobScheduleScreen"))
     },
     {
       name: "OpenShiftList",
       path: "schedule/open",
       access: listOpenShifts.access,
-      component: lazy(() => import("./screens/OpenShiftListScreen"))
+      component: createLazyComponent(() => import("./screens/OpenShiftListScreen"))
     },
     {
       name: "ShiftDetail",
       path: "shifts/:shiftId",
       access: getShift.access,
-      component: lazy(() => import("./screens/ShiftDetailScreen"))
+      component: createLazyComponent(() => import("./screens/ShiftDetailScreen"))
     },
     {
       name: "ShiftEditor",
       path: "schedule/edit/:shiftId?",
       access: createShift.access,
-      component: lazy(() => import("./screens/ShiftEditorScreen"))
+      component: createLazyComponent(() => import("./screens/ShiftEditorScreen"))
     }
   ],
   sections: [

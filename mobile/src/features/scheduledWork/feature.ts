@@ -1,8 +1,8 @@
 import { jobRoutes } from "@crewpost/core/jobs/routes";
 import { scheduledWorkRoutes } from "@crewpost/core/scheduledWork/routes";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import ScheduledWorkCard from "./components/ScheduledWorkCard";
 import { en } from "./i18n/en";
 import { es } from "./i18n/es";
@@ -26,7 +26,7 @@ export const scheduledWorkFeature: AppFeature = {
       name: "ScheduledWorkEditor",
       path: "admin/jobs/:jobId/scheduled-work/:scheduledWorkId?",
       access: scheduledWorkRoutes.createScheduledWork.access,
-      component: lazy(() => import("./screens/ScheduledWorkEditorScreen"))
+      component: createLazyComponent(() => import("./screens/ScheduledWorkEditorScreen"))
     }
   ],
   sections: [

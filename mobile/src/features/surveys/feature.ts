@@ -1,9 +1,9 @@
 import { surveyRoutes } from "@crewpost/core/surveys/routes";
 import type { ResponseFilter } from "@crewpost/core/surveys/schemas";
-import { lazy } from "react";
 import type { AppFeature } from "../../shared/registry/appFeature";
 import { defineMenuLink } from "../../shared/registry/defineMenuLink";
 import { defineSection } from "../../shared/registry/sections";
+import { createLazyComponent } from "../../shared/ui/createLazyComponent";
 import { responseReducers, responseSignatureWrite, responseWrite } from "./api/responseWrites";
 import PendingSurveysCard from "./components/PendingSurveysCard";
 import QualitySurveyRows from "./components/QualitySurveyRows";
@@ -42,7 +42,7 @@ export const surveysFeature: AppFeature = {
       name: "SurveyList",
       path: "surveys",
       access: readerAccess,
-      component: lazy(() => import("./screens/SurveyListScreen"))
+      component: createLazyComponent(() => import("./screens/SurveyListScreen"))
     },
     {
       name: "SurveyRunner",
@@ -60,25 +60,25 @@ export const surveysFeature: AppFeature = {
       name: "SurveyResponse",
       path: "survey-responses/:surveyResponseId",
       access: readerAccess,
-      component: lazy(() => import("./screens/SurveyResponseScreen"))
+      component: createLazyComponent(() => import("./screens/SurveyResponseScreen"))
     },
     {
       name: "SurveyResults",
       path: "surveys/:surveyId/results",
       access: readerAccess,
-      component: lazy(() => import("./screens/SurveyResultsScreen"))
+      component: createLazyComponent(() => import("./screens/SurveyResultsScreen"))
     },
     {
       name: "SurveyResponseList",
       path: "surveys/:surveyId/responses",
       access: readerAccess,
-      component: lazy(() => import("./screens/SurveyResponseListScreen"))
+      component: createLazyComponent(() => import("./screens/SurveyResponseListScreen"))
     },
     {
       name: "SurveyBuilder",
       path: "admin/surveys/edit/:surveyId?",
       access: builderAccess,
-      component: lazy(() => import("./screens/SurveyBuilderScreen"))
+      component: createLazyComponent(() => import("./screens/SurveyBuilderScreen"))
     }
   ],
   sections: [

@@ -1,11 +1,12 @@
 import { jobRoutes } from "@crewpost/core/jobs/routes";
 import { calculateDistanceMeters, type Geofence } from "@crewpost/core/location/geofence";
-import { lazy, type ReactNode, Suspense, useDeferredValue, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { useApiQuery } from "../api/useApiQuery";
 import { formatDistance } from "../i18n/format";
 import { useTranslate } from "../i18n/translation";
 import { cardShadow } from "../theme/theme";
+import { createLazyComponent } from "../ui/createLazyComponent";
 import ErrorBoundary from "../ui/ErrorBoundary";
 import IconButton from "../ui/IconButton";
 import MapAttribution from "./MapAttribution";
@@ -15,7 +16,7 @@ import { buildMarkers, fitRegion, mapHeight, type MapPosition } from "./mapScene
 
 export type { MapPosition };
 
-const MapCanvas = lazy(() => import("./MapCanvas"));
+const MapCanvas = createLazyComponent(() => import("./MapCanvas"), MapPlaceholder);
 
 /** Factors by which the visible region exceeds its content, from zoomed in to zoomed out. */
 const zoomScales = [0.5, 1.35, 4, 12, 40];
@@ -62,18 +63,16 @@ export default function GeofenceMap({
         >
           <MapBackdrop />
           <ErrorBoundary renderFrame={() => <MapPlaceholder />}>
-            <Suspense fallback={<MapPlaceholder />}>
-              {isScreenPainted ? (
-                <MapCanvas
-                  region={region}
-                  geofence={geofence}
-                  markers={markers}
-                  tileUrlTemplate={tileUrlTemplate}
-                />
-              ) : (
-                <MapPlaceholder />
-              )}
-            </Suspense>
+            {isScreenPainted ? (
+              <MapCanvas
+                region={region}
+                geofence={geofence}
+                markers={markers}
+                tileUrlTemplate={tileUrlTemplate}
+              />
+            ) : (
+              <MapPlaceholder />
+            )}
           </ErrorBoundary>
         </View>
         <View className="absolute right-2 top-2 rounded-tile border border-border bg-page" style={cardShadow}>

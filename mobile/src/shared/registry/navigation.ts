@@ -18,7 +18,7 @@ export interface ScreenDefinition {
   /** The URL below `/app/`. Parameters that it does not name go in the query string. */
   path: string;
   access: AccessRule;
-  /** Wrap a screen that needs a connection in `lazy`, so that the web build loads it on demand. */
+  /** `createLazyComponent` makes the web build load a screen that needs a connection on demand. */
   component: ComponentType;
 }
 

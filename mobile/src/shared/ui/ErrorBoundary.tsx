@@ -17,7 +17,7 @@ export default class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBo
     return { error };
   }
 
-  /** React keeps a failed lazy import, so on web only a reload fetches the chunk again. */
+  /** A chunk that a new release has replaced cannot be fetched again, so the web build reloads. */
   retryRender = (): void =>
     Platform.OS === "web" ? window.location.reload() : this.setState({ error: null });
 
